@@ -3,10 +3,10 @@ import { connectAuthEmulator, inMemoryPersistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
-import { FUNCTIONS_REGION, PORTS, PROJECT_ID } from './environment.js';
+import { FUNCTIONS_REGION, LOOPBACK_HOST, PORTS, PROJECT_ID } from './environment.js';
 
 export function createEmulatorBackend({
-  host = '127.0.0.1',
+  host = LOOPBACK_HOST,
   ports = PORTS,
   authPersistence = inMemoryPersistence,
   appName,
