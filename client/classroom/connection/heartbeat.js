@@ -1,0 +1,46 @@
+import { serverTimestamp, updateDoc } from 'firebase/firestore';
+import pTimeout from 'p-timeout';
+
+import { HEARTBEAT_INTERVAL_MS } from '@chalkbell/functions/shared/limits';
+
+import { getOwnReference } from '../documents.js';
+
+// Silent packet loss raises no listener error. With the 5 s interval, it is noticed within 10 s.
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 4_500;
+
+/** Writes the heartbeat every HEARTBEAT_INTERVAL_MS, and calls `onLoss(error)` when one fails. */
+export function createHeartbeat(context, { onLoss }) {
+  let intervalTimer = null;
+  let pendingWrite = null;
+
+  /** Shares an unacknowledged write, so that an outage queues one heartbeat at most. */
+  function send() {
+    pendingWrite ??= updateDoc(getOwnReference(context, 'heartbeats'), {
+      sessionId: context.sessionId,
+      lastSeenAt: serverTimestamp(),
+    }).finally(() => {
+      pendingWrite = null;
+    });
+    return pTimeout(pendingWrite, {
+      milliseconds: ACKNOWLEDGEMENT_TIMEOUT_MS,
+      message: `Heartbeat not acknowledged within ${ACKNOWLEDGEMENT_TIMEOUT_MS} ms`,
+    });
+  }
+
+  function stop() {
+    clearInterval(intervalTimer);
+    intervalTimer = null;
+  }
+
+  function start() {
+    stop();
+    const timer = setInterval(() => {
+      send().catch(error => {
+        if (intervalTimer === timer) onLoss(error);
+      });
+    }, HEARTBEAT_INTERVAL_MS);
+    intervalTimer = timer;
+  }
+
+  return { send, start, stop, getIsRunning: () => intervalTimer !== null };
+}

@@ -1,0 +1,81 @@
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+
+import { ErrorReason } from '@chalkbell/functions/shared/errorReasons';
+
+import { joinClassroom, leaveClassroom } from '../../callables.js';
+import { convertError } from '../../errors.js';
+import { logError } from '../../logger.js';
+import { createHeartbeat } from './heartbeat.js';
+
+const REJOIN_TIMEOUT_MS = 8_000;
+
+// A rejoin that is refused for one of these reasons can never succeed.
+const FINAL_REASONS = [
+  ErrorReason.ACCOUNT_DISABLED,
+  ErrorReason.CLASSROOM_ENDED,
+  ErrorReason.CLASSROOM_NOT_FOUND,
+  ErrorReason.LESSON_FINISHED,
+  ErrorReason.OTHER_SCHOOL,
+  ErrorReason.SESSION_REPLACED,
+  ErrorReason.SIGN_IN_REQUIRED,
+];
+
+/**
+ * Keeps the user's participant connected on the server. `onRejoin(response)` follows an automatic
+ * rejoin, and `onDismissal(reason)` a rejoin that is refused for good.
+ */
+export function createPresence(context, { onLoss, onRejoin, onDismissal }) {
+  const { backend, roomId, sessionId, store } = context;
+  const heartbeat = createHeartbeat(context, { onLoss });
+  let joinRequest = null;
+
+  async function requestJoin(input, options) {
+    const response = await joinClassroom(backend, { roomId, sessionId, ...input }, options);
+    // Only the response's transit time skews this offset; a cold start before it does not.
+    const clockOffsetMs = response.serverTimeMs - Date.now();
+    store.setState({ lessonId: response.lessonId, clockOffsetMs });
+    return response;
+  }
+
+  function join({ classRole, shouldReplaceLead = false }) {
+    joinRequest = requestJoin({ classRole, shouldReplaceLead });
+    return joinRequest;
+  }
+
+  async function rejoin() {
+    try {
+      const resumeLessonId = store.getState().lessonId;
+      onRejoin(await requestJoin({ resumeLessonId }, { timeoutMs: REJOIN_TIMEOUT_MS }));
+    } catch (error) {
+      if (FINAL_REASONS.includes(error.reason)) onDismissal(error.reason);
+      throw error;
+    }
+  }
+
+  /** After a short outage the heartbeat is still accepted, and no function needs to be called. */
+  async function restore(signal) {
+    if (heartbeat.getIsRunning()) return;
+
+    // Without this, the SDK waits out its own backoff, which can exceed 20 s.
+    await disableNetwork(backend.firestore);
+    await enableNetwork(backend.firestore);
+    try {
+      await heartbeat.send();
+    } catch (error) {
+      if (signal.aborted || convertError(error).reason !== ErrorReason.WRITE_REFUSED) throw error;
+      await rejoin();
+    }
+    if (!signal.aborted) heartbeat.start();
+  }
+
+  /** Never rejects: if the call fails, the server disconnects the participant after 15 s. */
+  async function leave() {
+    if (!joinRequest) return;
+    await Promise.allSettled([joinRequest]);
+    await leaveClassroom(backend, { roomId, sessionId }).catch(error =>
+      logError('leaveClassroom failed', error)
+    );
+  }
+
+  return { join, restore, leave, startHeartbeat: heartbeat.start, stopHeartbeat: heartbeat.stop };
+}
