@@ -1,0 +1,3 @@
+export { AccountProvider, useAccount } from './AccountContext';
+export { ServicesContext, useServices } from './ServicesContext';
+export { useIsOnline } from './useIsOnline';

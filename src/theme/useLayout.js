@@ -1,0 +1,14 @@
+import { useWindowDimensions } from 'react-native';
+
+import { breakpoints } from './tokens';
+
+function getBreakpoint(width, height) {
+  if (width > height && height < breakpoints.compactHeight) return 'compactHeight';
+  if (width < breakpoints.medium) return 'compact';
+  return width < breakpoints.expanded ? 'medium' : 'expanded';
+}
+
+export function useLayout() {
+  const { width, height } = useWindowDimensions();
+  return { breakpoint: getBreakpoint(width, height), isLandscape: width > height, width, height };
+}
