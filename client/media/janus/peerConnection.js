@@ -1,0 +1,29 @@
+// "disconnected" often recovers by itself, while "failed" can take another 25 s to be reported.
+const TIMEOUT_MS_BY_STATE = { connecting: 15_000, disconnected: 5_000, failed: 0 };
+
+/**
+ * Opens a connection that calls `onLost` when it fails or stays unconnected. No local candidate is
+ * signalled: Janus learns each address, relayed ones included, from the connectivity checks.
+ */
+export function openPeerConnection({ webrtc, iceServers, onLost }) {
+  const connection = new webrtc.RTCPeerConnection({ iceServers, bundlePolicy: 'max-bundle' });
+  let timer;
+
+  connection.onconnectionstatechange = () => {
+    clearTimeout(timer);
+    const state = connection.connectionState;
+    if (!(state in TIMEOUT_MS_BY_STATE)) return;
+    timer = setTimeout(
+      () => onLost(new Error(`connectionState stayed "${state}".`)),
+      TIMEOUT_MS_BY_STATE[state]
+    );
+  };
+
+  function close() {
+    clearTimeout(timer);
+    connection.onconnectionstatechange = null;
+    connection.close();
+  }
+
+  return { connection, close };
+}
