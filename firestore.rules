@@ -1,0 +1,189 @@
+rules_version = '2';
+
+// docs/data-model.md describes these rules. Every distinct get() is a billed read.
+service cloud.firestore {
+  match /databases/{database}/documents {
+
+    function isSignedIn() {
+      return request.auth != null;
+    }
+
+    function isCaller(uid) {
+      return isSignedIn() && request.auth.uid == uid;
+    }
+
+    // An ID token outlives its account's access by up to an hour, so access is tied to the sign-in
+    // that joined. Leaving clears authTime, and joining from another device replaces it.
+    function hasJoinedWithThisSignIn(participant) {
+      return participant.authTime == request.auth.token.auth_time;
+    }
+
+    function isConnectedToLiveLesson(participant, classroom) {
+      return participant.connected
+        && classroom.state == 'live'
+        && participant.lessonId == classroom.lessonId;
+    }
+
+    // The SDK queues writes while offline. The deadline keeps them from applying late.
+    function isBeforeWriteDeadline() {
+      return request.resource.data.writeDeadline is timestamp
+        && request.time <= request.resource.data.writeDeadline;
+    }
+
+    function getChangedFields() {
+      return request.resource.data.diff(resource.data).affectedKeys();
+    }
+
+    match /accounts/{uid} {
+      allow get: if isCaller(uid);
+    }
+
+    match /classrooms/{roomId} {
+
+      function getClassroom() {
+        return get(/databases/$(database)/documents/classrooms/$(roomId)).data;
+      }
+
+      function getCallerParticipant() {
+        return get(
+          /databases/$(database)/documents/classrooms/$(roomId)/participants/$(request.auth.uid)
+        ).data;
+      }
+
+      function isParticipant() {
+        return isSignedIn() && hasJoinedWithThisSignIn(getCallerParticipant());
+      }
+
+      allow get: if isParticipant();
+
+      match /participants/{uid} {
+
+        function hasValidDeviceFields(participant) {
+          return participant.isMuted is bool
+            && participant.isCameraOff is bool
+            && participant.hasMicrophoneAccess is bool
+            && participant.hasCameraAccess is bool;
+        }
+
+        function keepsHand() {
+          return !getChangedFields().hasAny(['handRaised', 'handRaisedAt', 'writeDeadline']);
+        }
+
+        function lowersHand() {
+          return request.resource.data.handRaised == false
+            && request.resource.data.handRaisedAt == null
+            && !getChangedFields().hasAny(['writeDeadline']);
+        }
+
+        function raisesHand() {
+          return request.resource.data.handRaised == true
+            && request.resource.data.handRaisedAt == request.time
+            && isBeforeWriteDeadline()
+            && !resource.data.handRaised
+            && resource.data.classRole != 'lead'
+            && resource.data.stage == 'none'
+            && isConnectedToLiveLesson(resource.data, getClassroom())
+            && getClassroom().handsAllowed;
+        }
+
+        allow get: if isCaller(uid) || isParticipant();
+        allow list: if isParticipant();
+        allow update: if isCaller(uid)
+          && hasJoinedWithThisSignIn(resource.data)
+          && getChangedFields().hasOnly([
+            'handRaised', 'handRaisedAt', 'writeDeadline',
+            'isMuted', 'isCameraOff', 'hasMicrophoneAccess', 'hasCameraAccess'
+          ])
+          && hasValidDeviceFields(request.resource.data)
+          && (keepsHand() || lowersHand() || raisesHand());
+      }
+
+      match /heartbeats/{uid} {
+        allow update: if isCaller(uid)
+          && getChangedFields().hasOnly(['lastSeenAt'])
+          && request.resource.data.lastSeenAt == request.time;
+      }
+
+      match /feeds/{uid} {
+        allow read: if isParticipant();
+      }
+
+      match /messages/{messageId} {
+
+        function isInCallerLesson(message) {
+          return message.lessonId == getCallerParticipant().lessonId;
+        }
+
+        // 500 is MAX_MESSAGE_LENGTH. size() counts UTF-16 units, like JavaScript's length.
+        function isValidText(text) {
+          return text is string && text.size() <= 500 && !text.matches('[\\s\\p{Z}]*');
+        }
+
+        function isValidMessage(message) {
+          return message.keys().hasOnly([
+              'classroomId', 'lessonId', 'senderId', 'senderName', 'senderRole',
+              'text', 'sentAt', 'deleted'
+            ])
+            && message.classroomId == roomId
+            && isValidText(message.text)
+            && message.sentAt == request.time
+            && message.deleted == false;
+        }
+
+        function namesSender(message, sender) {
+          return message.senderId == request.auth.uid
+            && message.senderName == sender.displayName
+            && message.senderRole == sender.classRole;
+        }
+
+        function canChat(sender, classroom) {
+          return isConnectedToLiveLesson(sender, classroom)
+            && (sender.classRole != 'student' || classroom.chatAllowed);
+        }
+
+        // A chat limit names one message, so a batch cannot carry a second one.
+        function updatesChatLimit() {
+          let chatLimit = getAfter(
+            /databases/$(database)/documents/classrooms/$(roomId)/chatLimits/$(request.auth.uid)
+          ).data;
+          return chatLimit.messageId == messageId && chatLimit.lastSentAt == request.time;
+        }
+
+        allow get: if isParticipant() && (resource == null || isInCallerLesson(resource.data));
+        allow list: if isParticipant() && isInCallerLesson(resource.data);
+        allow create: if isParticipant()
+          && isValidMessage(request.resource.data)
+          && isInCallerLesson(request.resource.data)
+          && namesSender(request.resource.data, getCallerParticipant())
+          && canChat(getCallerParticipant(), getClassroom())
+          && updatesChatLimit();
+      }
+
+      match /chatLimits/{uid} {
+
+        function namesNewMessage(chatLimit) {
+          return getAfter(
+            /databases/$(database)/documents/classrooms/$(roomId)/messages/$(chatLimit.messageId)
+          ).data.sentAt == request.time;
+        }
+
+        function isValidChatLimit(chatLimit) {
+          return chatLimit.keys().hasOnly(['messageId', 'lastSentAt', 'writeDeadline'])
+            && chatLimit.lastSentAt == request.time
+            && isBeforeWriteDeadline()
+            && namesNewMessage(chatLimit);
+        }
+
+        // 1000 is MIN_MESSAGE_INTERVAL_MS.
+        function hasMessageIntervalElapsed() {
+          return request.time >= resource.data.lastSentAt + duration.value(1000, 'ms');
+        }
+
+        allow create: if isCaller(uid) && isValidChatLimit(request.resource.data);
+        allow update: if isCaller(uid)
+          && hasMessageIntervalElapsed()
+          && isValidChatLimit(request.resource.data);
+      }
+    }
+  }
+}

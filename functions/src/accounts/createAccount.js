@@ -1,0 +1,38 @@
+import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+import { ErrorReason } from '../../shared/errorReasons.js';
+import { Refusal } from '../calls/refusals.js';
+import { idSchema, parseInput } from '../calls/schemas.js';
+import { getCollections } from '../references.js';
+import { getCredentialRef, loginIdSchema } from './credentials.js';
+
+const accountSchema = z.object({
+  schoolId: idSchema,
+  loginId: loginIdSchema,
+  displayName: z.string().trim().min(1).max(100),
+  role: z.enum(['teacher', 'student']),
+  disabled: z.boolean().default(false),
+  isSchoolAdmin: z.boolean().default(false),
+});
+
+/**
+ * Creates an account and resolves to it with its `id`. `passwordHash` comes from hashPassword.
+ * Firebase Authentication creates the user by itself at the first sign-in.
+ */
+export async function createAccount({ firestore }, { passwordHash, ...fields }) {
+  const account = parseInput(accountSchema, fields);
+  const accountRef = getCollections(firestore).accounts.doc();
+  const credential = { accountId: accountRef.id, passwordHash, deviceHashes: [] };
+  try {
+    await firestore
+      .batch()
+      .create(accountRef, { ...account, tokensValidAfter: Timestamp.fromMillis(0) })
+      .create(getCredentialRef(firestore, account.loginId), credential)
+      .commit();
+  } catch (error) {
+    if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
+    throw new Refusal(ErrorReason.INVALID_INPUT, `loginId "${account.loginId}" is already in use.`);
+  }
+  return { ...account, id: accountRef.id };
+}

@@ -1,0 +1,35 @@
+import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import { promisify } from 'node:util';
+
+// One of OWASP's equivalent minimums for scrypt, chosen for its 16 MiB a hash. Each hash stores its
+// own cost, so raising this one keeps existing passwords valid.
+const SCRYPT_COST = { N: 2 ** 14, r: 8, p: 5 };
+const SALT_BYTE_COUNT = 16;
+const KEY_BYTE_COUNT = 32;
+
+const scryptAsync = promisify(scrypt);
+
+const createSalt = () => randomBytes(SALT_BYTE_COUNT).toString('base64');
+
+/** Matches no password, and takes as long to verify as a real hash. */
+export const UNMATCHABLE_PASSWORD_HASH = {
+  cost: SCRYPT_COST,
+  salt: createSalt(),
+  key: randomBytes(KEY_BYTE_COUNT).toString('base64'),
+};
+
+// NFKC, because keyboards encode the same accented or full-width character differently.
+function deriveKey(password, { salt, cost }) {
+  return scryptAsync(password.normalize('NFKC'), salt, KEY_BYTE_COUNT, cost);
+}
+
+export async function hashPassword(password) {
+  const parameters = { cost: SCRYPT_COST, salt: createSalt() };
+  const key = await deriveKey(password, parameters);
+  return { ...parameters, key: key.toString('base64') };
+}
+
+export async function verifyPassword(password, passwordHash) {
+  const key = await deriveKey(password, passwordHash);
+  return timingSafeEqual(key, Buffer.from(passwordHash.key, 'base64'));
+}

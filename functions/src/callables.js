@@ -1,0 +1,11 @@
+export { schoolSignIn } from './accounts/schoolSignIn.js';
+export { endClassroom } from './classrooms/endClassroom.js';
+export { getClassroomSummary } from './classrooms/getClassroomSummary.js';
+export { updateClassroomSettings } from './classrooms/updateClassroomSettings.js';
+export { finishLesson } from './lessons/finishLesson.js';
+export { mediaToken } from './media/mediaToken.js';
+export { publishFeed } from './media/publishFeed.js';
+export { unpublishFeed } from './media/unpublishFeed.js';
+export { joinClassroom } from './presence/joinClassroom.js';
+export { leaveClassroom } from './presence/leaveClassroom.js';
+export { setParticipantStage } from './stage/setParticipantStage.js';

@@ -1,0 +1,45 @@
+import { ErrorReason } from '../../shared/errorReasons.js';
+import { MAX_CONNECTED_PARTICIPANTS } from '../../shared/limits.js';
+import { Refusal } from '../calls/refusals.js';
+import { isCurrentSession, isInCurrentLesson, requireSameSchool } from '../classrooms/access.js';
+
+export function requireJoinable(classroom, caller) {
+  requireSameSchool(classroom, caller);
+  if (classroom.state === 'ended') {
+    throw new Refusal(ErrorReason.CLASSROOM_ENDED, 'The classroom has ended.');
+  }
+  if (classroom.mode === 'broadcast') {
+    throw new Refusal(ErrorReason.BROADCAST_CLASSROOM, 'A broadcast classroom cannot be joined.');
+  }
+}
+
+export function requireClassRole(classRole, caller) {
+  if (caller.role === 'student' && classRole !== 'student') {
+    throw new Refusal(ErrorReason.TEACHER_REQUIRED, `classRole "${classRole}" needs a teacher.`);
+  }
+  if (caller.role === 'teacher' && classRole === 'student') {
+    throw new Refusal(ErrorReason.INVALID_INPUT, 'classRole of a teacher is "lead" or "observer".');
+  }
+}
+
+/** True if the caller has already joined the current lesson with `sessionId`. */
+export function isSameVisit({ classroom, participant }, sessionId, caller) {
+  return (
+    isInCurrentLesson(participant, classroom) && isCurrentSession(participant, sessionId, caller)
+  );
+}
+
+export function requireResumable(presence, { sessionId, resumeLessonId }, caller) {
+  if (presence.classroom.lessonId !== resumeLessonId) {
+    throw new Refusal(ErrorReason.LESSON_FINISHED, 'The lesson of resumeLessonId has finished.');
+  }
+  if (!isSameVisit(presence, sessionId, caller)) {
+    throw new Refusal(ErrorReason.SESSION_REPLACED, 'sessionId is not the current session.');
+  }
+}
+
+export function requireCapacity({ participant }, connectedCount) {
+  if (!participant?.connected && connectedCount >= MAX_CONNECTED_PARTICIPANTS) {
+    throw new Refusal(ErrorReason.CLASSROOM_FULL, `${connectedCount} participants are connected.`);
+  }
+}

@@ -1,0 +1,22 @@
+import { ErrorReason } from '../../shared/errorReasons.js';
+import { Refusal } from '../calls/refusals.js';
+import { readDocuments } from '../documents.js';
+
+/** Resolves to the participant who is lead, or to undefined if that is nobody or the caller. */
+export async function readOtherLead(reader, refs, classroom, caller) {
+  const { leadTeacherId } = classroom;
+  if (leadTeacherId === null || leadTeacherId === caller.id) return undefined;
+  const [lead] = await readDocuments(reader, refs.participants.doc(leadTeacherId));
+  return lead;
+}
+
+/** Makes `lead` an observer and cuts their feed. A connected lead needs `shouldReplaceLead`. */
+export function demoteLead(transaction, refs, lead, shouldReplaceLead) {
+  if (lead.connected && !shouldReplaceLead) {
+    throw new Refusal(ErrorReason.LEAD_TAKEN, 'Another teacher is connected as lead.', {
+      leadName: lead.displayName,
+    });
+  }
+  transaction.update(refs.participants.doc(lead.accountId), { classRole: 'observer' });
+  transaction.delete(refs.feeds.doc(lead.accountId));
+}

@@ -1,0 +1,29 @@
+import { sessionSchema } from '../calls/schemas.js';
+import { isCurrentSession } from '../classrooms/access.js';
+import { destroyCutSessions } from '../media/mediaSessions.js';
+import { getClassroomRefs } from '../references.js';
+import { disconnectParticipant, readPresence } from './disconnect.js';
+
+export const leaveClassroom = {
+  schema: sessionSchema,
+
+  async handle(services, { roomId, sessionId }, caller) {
+    const refs = getClassroomRefs(services.firestore, roomId);
+
+    const hasCutFeed = await services.firestore.runTransaction(async transaction => {
+      const presence = await readPresence(transaction, refs, caller.id);
+      if (!isCurrentSession(presence.participant, sessionId, caller)) return false;
+
+      const isLead = presence.classroom.leadTeacherId === caller.id;
+      await disconnectParticipant(transaction, refs, presence, {
+        sessionId: null,
+        authTime: null,
+        classRole: isLead ? 'observer' : presence.participant.classRole,
+      });
+      if (isLead) transaction.update(refs.classroom, { leadTeacherId: null });
+      return presence.feed !== undefined;
+    });
+
+    if (hasCutFeed) await destroyCutSessions(services, roomId);
+  },
+};

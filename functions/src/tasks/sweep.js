@@ -1,0 +1,11 @@
+import { runForEach } from '../concurrency.js';
+import { resumeLessonCleanups } from '../lessons/lessonCleanup.js';
+import { sweepMediaSessions } from '../media/mediaSessions.js';
+import { restartPresenceChecks } from '../presence/presenceChecks.js';
+
+const SWEEP_STEPS = [restartPresenceChecks, resumeLessonCleanups, sweepMediaSessions];
+
+/** Runs once a minute, and completes whatever a lost task or a failed call left unfinished. */
+export function runSweep(services) {
+  return runForEach(SWEEP_STEPS, step => step(services));
+}
