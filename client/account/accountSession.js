@@ -112,5 +112,5 @@ export function createAccountSession({ backend, storage, getRandomBytes }) {
     }
   }
 
-  return { store, start, signIn, signOut, refreshAccount };
+  return { store, getAccount, start, signIn, signOut, refreshAccount };
 }

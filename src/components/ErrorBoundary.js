@@ -15,6 +15,7 @@ export default class ErrorBoundary extends Component {
 
   componentDidCatch(error) {
     logError('Rendering failed', error);
+    this.props.onError?.();
   }
 
   render() {

@@ -23,7 +23,7 @@ export function AccountProvider({ children }) {
 
 /** `account` is null while signed out, which can also happen when the school revokes the session. */
 export function useAccount() {
-  const { store, signIn, signOut, refreshAccount } = use(AccountContext);
+  const { store, getAccount, signIn, signOut, refreshAccount } = use(AccountContext);
   const account = useStore(store, state => state.account);
-  return { account, signIn, signOut, refreshAccount };
+  return { account, getAccount, signIn, signOut, refreshAccount };
 }
