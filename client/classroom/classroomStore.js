@@ -40,7 +40,6 @@ export function createClassroomStore({ accountId }) {
     isCameraOff: false,
     isInBackground: false,
     isInterrupted: false,
-    hasMicrophoneFailed: false,
     facing: 'front',
     // `{hasMicrophoneAccess, hasCameraAccess}`, or null until the system has answered.
     permissions: null,

@@ -24,7 +24,8 @@ export function createClassroomSession({
   sessionId,
   onCaptureError = () => {},
 }) {
-  const accountId = backend.auth.currentUser.uid;
+  // While signed out, join() rejects with SIGN_IN_REQUIRED before accountId is used.
+  const accountId = backend.auth.currentUser?.uid;
   const store = createClassroomStore({ accountId });
   const listeners = createListenerGroup({ onLoss: handleBackendLoss });
   const closeCallbacks = [listeners.stopAll];

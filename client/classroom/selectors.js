@@ -40,7 +40,7 @@ export function selectPublication(state) {
   const stage = selectOwnStage(state);
   if (stage === 'none' || !state.permissions || selectIsCapturePaused(state)) return null;
 
-  const audio = state.permissions.hasMicrophoneAccess && !state.hasMicrophoneFailed;
+  const audio = state.permissions.hasMicrophoneAccess;
   const video = state.permissions.hasCameraAccess && stage === 'video';
   if (!audio && !video) return null;
 

@@ -33,7 +33,7 @@ export function createDeviceControls(context) {
   context.onClose(watchStore(store, selectDeviceFields, writeDeviceFields));
 
   return {
-    setMuted: isMuted => store.setState({ isMuted, hasMicrophoneFailed: false }),
+    setMuted: isMuted => store.setState({ isMuted }),
     setCameraOff: isCameraOff => store.setState({ isCameraOff }),
     switchCamera: () =>
       store.setState(({ facing }) => ({ facing: facing === 'front' ? 'back' : 'front' })),

@@ -38,7 +38,7 @@ export function createMediaController(context, { createLiveMedia, onLoss, onCapt
   /** Turns the failed device off, so that the other one is still published. */
   function handleCaptureError(error) {
     const isCamera = error.details.kind === 'video';
-    store.setState(isCamera ? { isCameraOff: true } : { isMuted: true, hasMicrophoneFailed: true });
+    store.setState(isCamera ? { isCameraOff: true } : { isMuted: true });
     onCaptureError(error);
   }
 

@@ -1,0 +1,30 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useStore } from 'zustand';
+
+import { ClassroomContext } from '../features/classroom/ClassroomContext';
+import InteractiveClassroom from '../features/classroom/InteractiveClassroom';
+import JoiningStep from '../features/classroom/JoiningStep';
+import { useClassroomVisit } from '../features/classroom/useClassroomVisit';
+
+export default function ClassroomScreen({ route }) {
+  const { session, joinError, retryJoin, switchAccount } = useClassroomVisit(route.params);
+  const hasLoaded = useStore(session.store, state => Boolean(state.classroom && state.self));
+  const connectionState = useStore(session.store, state => state.connectionState);
+  // Closing the media link clears the phone's keep-awake flag. A new tag sets it again.
+  useKeepAwake(`classroom-${connectionState}`, { suppressDeactivateWarnings: true });
+
+  return (
+    <ClassroomContext value={session}>
+      {hasLoaded ? (
+        <InteractiveClassroom />
+      ) : (
+        <JoiningStep
+          title={route.params.summary.title}
+          error={joinError}
+          onRetry={retryJoin}
+          onSwitchAccount={switchAccount}
+        />
+      )}
+    </ClassroomContext>
+  );
+}
