@@ -24,8 +24,7 @@ export default function ToolbarButton({
   style,
   ...pressableProps
 }) {
-  const { breakpoint } = useLayout();
-  const isPhone = breakpoint === 'compact' || breakpoint === 'compactHeight';
+  const { isPhone } = useLayout();
 
   return (
     <Pressable

@@ -10,5 +10,7 @@ function getBreakpoint(width, height) {
 
 export function useLayout() {
   const { width, height } = useWindowDimensions();
-  return { breakpoint: getBreakpoint(width, height), isLandscape: width > height, width, height };
+  const breakpoint = getBreakpoint(width, height);
+  const isPhone = breakpoint === 'compact' || breakpoint === 'compactHeight';
+  return { breakpoint, isPhone, isLandscape: width > height, width, height };
 }

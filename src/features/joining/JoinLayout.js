@@ -16,9 +16,8 @@ const TABLET_TOP_SPACE_RATIO = 0.12;
 export default function JoinLayout({ intro, footer, hasBand = false, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { breakpoint, height } = useLayout();
+  const { breakpoint, isPhone, height } = useLayout();
   const isSideBySide = breakpoint === 'compactHeight';
-  const isTablet = !isSideBySide && breakpoint !== 'compact';
 
   const header = (
     <View style={[styles.column, styles.header]}>
@@ -55,7 +54,7 @@ export default function JoinLayout({ intro, footer, hasBand = false, children })
             <View
               style={[
                 hasBand && [styles.bandFill, styles.band],
-                isTablet && { paddingTop: height * TABLET_TOP_SPACE_RATIO },
+                !isPhone && { paddingTop: height * TABLET_TOP_SPACE_RATIO },
               ]}
             >
               {header}
@@ -66,15 +65,15 @@ export default function JoinLayout({ intro, footer, hasBand = false, children })
               styles.column,
               styles.body,
               isSideBySide ? styles.sideBySideBody : hasBand && styles.overlappingBody,
-              !isTablet && styles.scrollContent,
-              { paddingBottom: spacing.sm + (footer && !isTablet ? 0 : insets.bottom) },
+              isPhone && styles.scrollContent,
+              { paddingBottom: spacing.sm + (footer && isPhone ? 0 : insets.bottom) },
             ]}
           >
             {children}
-            {isTablet && footer}
+            {!isPhone && footer}
           </View>
         </ScrollView>
-        {!isTablet && footer && (
+        {isPhone && footer && (
           <View style={[styles.column, styles.footer, { marginBottom: insets.bottom }]}>
             {footer}
           </View>

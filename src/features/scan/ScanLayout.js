@@ -13,9 +13,8 @@ const TABLET_VIEWFINDER_HEIGHT_RATIO = 0.48;
  */
 export default function ScanLayout({ header, viewfinder, children }) {
   const insets = useSafeAreaInsets();
-  const { breakpoint, height } = useLayout();
+  const { breakpoint, isPhone, height } = useLayout();
   const isSideBySide = breakpoint === 'compactHeight';
-  const isTablet = !isSideBySide && breakpoint !== 'compact';
 
   return (
     <ScreenContent
@@ -36,7 +35,7 @@ export default function ScanLayout({ header, viewfinder, children }) {
               styles.half,
               { minHeight: height - insets.top - insets.bottom - 2 * spacing.md },
             ],
-            isTablet && { minHeight: height * TABLET_VIEWFINDER_HEIGHT_RATIO },
+            !isPhone && { minHeight: height * TABLET_VIEWFINDER_HEIGHT_RATIO },
             breakpoint === 'compact' && {
               flexGrow: 1,
               minHeight: height * MIN_VIEWFINDER_HEIGHT_RATIO,
