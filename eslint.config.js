@@ -81,7 +81,8 @@ module.exports = [
   {
     ...jestPlugin.configs['flat/recommended'],
     files: [...TEST_FILES, 'tests/**'],
-    ignores: ['tests/e2e/**', 'tests/screenshots/**', 'tests/servers/**'],
+    // These run under Playwright Test or node:test.
+    ignores: ['tests/{bundles,e2e,launcher,screenshots,servers}/**'],
     rules: {
       ...jestPlugin.configs['flat/recommended'].rules,
       'jest/expect-expect': ['error', { assertFunctionNames: ['expect*', 'assert*'] }],

@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { browserSessionPersistence, getReactNativePersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
+
+import App from '../App.js';
+import { createEmulatorBackend } from './emulatorBackend.js';
+import { getBrowserMediaServices } from './janus/browserMediaServices.js';
+import { getFakeMediaServices } from './liveMedia/fakeMediaServices.js';
+import { prepareQrDecoder } from './qrDecoder.js';
+
+const isBrowser = Platform.OS === 'web';
+
+// The emulators run on the computer that serves the bundle.
+function createBrowserBackend() {
+  // Session storage gives each tab its own account.
+  return createEmulatorBackend({
+    host: window.location.hostname,
+    authPersistence: browserSessionPersistence,
+  });
+}
+
+function createPhoneBackend() {
+  const [host] = Constants.expoConfig.hostUri.split(':');
+  return createEmulatorBackend({ host, authPersistence: getReactNativePersistence(AsyncStorage) });
+}
+
+function getMediaServices() {
+  if (process.env.EXPO_PUBLIC_MEDIA !== 'janus') return getFakeMediaServices();
+  if (!isBrowser) throw new Error('--media=janus needs a browser: Expo Go has no WebRTC.');
+  return getBrowserMediaServices();
+}
+
+const services = {
+  backend: isBrowser ? createBrowserBackend() : createPhoneBackend(),
+  ...getMediaServices(),
+};
+
+if (isBrowser) prepareQrDecoder();
+
+registerRootComponent(() => <App services={services} />);
