@@ -1,0 +1,71 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { joinSimulatedSession } from '../../../dev/students/simulatedSession.js';
+import { closeBackends, createTestSchool, signIn, waitUntil } from '../../support/index.js';
+import { launchDevice } from './device.js';
+import { enterClassroom, getDefaultClassRole, scanClassroom } from './joining.js';
+
+export { expect };
+
+export const test = baseTest.extend({
+  /** Launch arguments to add for every device. */
+  chromiumArguments: [[], { option: true }],
+
+  // Playwright reads a fixture's dependencies from the pattern of its first parameter.
+  // eslint-disable-next-line no-empty-pattern
+  school: ({}, provide) => provide(createTestSchool()),
+  teacher: async ({ school }, provide) =>
+    provide(await school.addTeacher({ displayName: 'Ms. Nadia' })),
+  otherTeacher: async ({ school }, provide) =>
+    provide(await school.addTeacher({ displayName: 'Mr. Anton' })),
+  student: async ({ school }, provide) =>
+    provide(await school.addStudent({ displayName: 'Amara K.' })),
+  otherStudent: async ({ school }, provide) =>
+    provide(await school.addStudent({ displayName: 'Mateo R.' })),
+  classroom: async ({ school, teacher }, provide) =>
+    provide(await school.addClassroom({ owner: teacher, title: 'Science 7B' })),
+
+  /**
+   * `openDevice({url, permissions, ...contextOptions})` opens the app, or `url`, on a new device.
+   * The test fails if a device has an uncaught error or requests a host other than loopback.
+   */
+  async openDevice({ playwright, chromiumArguments }, provide) {
+    const devices = [];
+    await provide(async ({ url = '/', ...options } = {}) => {
+      const baseURL = process.env.CHALKBELL_APP_URL;
+      const device = await launchDevice(playwright.chromium, {
+        baseURL,
+        chromiumArguments,
+        ...options,
+      });
+      devices.push(device);
+      await device.page.goto(url);
+      return device;
+    });
+    await Promise.all(devices.map(device => device.close()));
+    expect(devices.flatMap(device => device.violations)).toEqual([]);
+  },
+
+  /** `joinInBrowser(account, {classRole, ...deviceOptions})` scans, signs in and enters. */
+  joinInBrowser: ({ openDevice, classroom }, provide) =>
+    provide(async (account, { classRole, ...deviceOptions } = {}) => {
+      const device = await openDevice(deviceOptions);
+      await scanClassroom(device, classroom);
+      await enterClassroom(device.page, account, classRole);
+      return device;
+    }),
+
+  /** `joinInNode(account, {classRole})` resolves to the client session of a person with no screen. */
+  async joinInNode({ classroom }, provide) {
+    const sessions = [];
+    await provide(async (account, { classRole = getDefaultClassRole(account) } = {}) => {
+      const backend = await signIn(account);
+      const session = await joinSimulatedSession(backend, { roomId: classroom.roomId, classRole });
+      sessions.push(session);
+      await waitUntil(() => session.store.getState().self && session.store.getState().classroom);
+      return session;
+    });
+    await Promise.all(sessions.map(session => session.leave()));
+    await closeBackends();
+  },
+});
