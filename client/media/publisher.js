@@ -52,15 +52,21 @@ export function createPublisher({ devices, feedRegistry, onLocalVideo }) {
 
   function openFeed(link) {
     const kinds = { audio: settings.audio, video: settings.video };
-    feed = { ...kinds, publication: link.createPublication(kinds), feedId: null };
+    const ownFeed = { ...kinds, publication: link.createPublication(kinds), feedId: null };
+    feed = ownFeed;
     updateSenders();
-    feed.negotiation = negotiateFeed(feed);
+    // Closing a peer connection leaves its pending promises unsettled, so closeFeed settles this one.
+    ownFeed.negotiation = new Promise((resolve, reject) => {
+      ownFeed.cancelNegotiation = resolve;
+      negotiateFeed(ownFeed).then(resolve, reject);
+    });
   }
 
   async function closeFeed() {
     if (!feed) return;
-    const { publication, feedId } = feed;
+    const { publication, feedId, cancelNegotiation } = feed;
     feed = null;
+    cancelNegotiation();
     publication.close();
     if (feedId) await feedRegistry.cutFeed(feedId);
   }

@@ -33,10 +33,20 @@ function findMediaAddress(host) {
   }
 }
 
-/**
- * Starts the installed Janus with the configuration in deploy/. Browsers reach it at `host`.
- * `settings` is the input of createJanusMediaServer, and `environment` carries it to the functions.
- */
+/** `settings` is the input of createJanusMediaServer, and `environment` carries it to the functions. */
+export function describeJanus({ host, ports = DEFAULT_PORTS, secrets }) {
+  const janusHost = {
+    name: `${LOOPBACK_HOST}:${ports.api}`,
+    apiUrl: `http://${LOOPBACK_HOST}:${ports.api}/janus`,
+    adminUrl: `http://${LOOPBACK_HOST}:${ports.admin}/admin`,
+    socketUrl: `ws://${host}:${ports.socket}`,
+    turnUrls: [],
+  };
+  const settings = { hosts: [janusHost], secrets };
+  return { settings, environment: { CHALKBELL_JANUS_SETTINGS: JSON.stringify(settings) } };
+}
+
+/** Starts the installed Janus with the configuration in deploy/. Browsers reach it at `host`. */
 export async function startJanus({ host, ports = DEFAULT_PORTS, secrets = createDevSecrets() }) {
   const mediaAddress = findMediaAddress(host);
   const socketHost = host === LOOPBACK_HOST ? host : mediaAddress;
@@ -64,13 +74,5 @@ export async function startJanus({ host, ports = DEFAULT_PORTS, secrets = create
     configDirectory,
   });
 
-  const janusHost = {
-    name: `${LOOPBACK_HOST}:${ports.api}`,
-    apiUrl: `http://${LOOPBACK_HOST}:${ports.api}/janus`,
-    adminUrl: `http://${LOOPBACK_HOST}:${ports.admin}/admin`,
-    socketUrl: `ws://${socketHost}:${ports.socket}`,
-    turnUrls: [],
-  };
-  const settings = { hosts: [janusHost], secrets };
-  return { stop, settings, environment: { CHALKBELL_JANUS_SETTINGS: JSON.stringify(settings) } };
+  return { stop, ...describeJanus({ host: socketHost, ports, secrets }) };
 }

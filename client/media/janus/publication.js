@@ -1,12 +1,14 @@
 import { openPeerConnection } from './peerConnection.js';
 
-// Janus numbers the simulcast layers by this order, highest first. The camera captures 720p.
+// The camera captures 720p. The lowest layer comes first, because WebRTC drops layers from the end
+// when the resolution falls. The MediaServer tells Janus this order. No layer has a frame rate of
+// its own: a phone encodes all three in one libvpx encoder, which needs the rates to be equal.
 const ENCODINGS_BY_KIND = {
   audio: [{ maxBitrate: 24_000, priority: 'high', networkPriority: 'high' }],
   video: [
-    { rid: 'h', scaleResolutionDownBy: 1, maxBitrate: 1_200_000, maxFramerate: 24 },
-    { rid: 'm', scaleResolutionDownBy: 2, maxBitrate: 450_000, maxFramerate: 24 },
-    { rid: 'l', scaleResolutionDownBy: 4, maxBitrate: 150_000, maxFramerate: 15 },
+    { rid: 'l', scaleResolutionDownBy: 4, maxBitrate: 150_000 },
+    { rid: 'm', scaleResolutionDownBy: 2, maxBitrate: 450_000 },
+    { rid: 'h', scaleResolutionDownBy: 1, maxBitrate: 1_200_000 },
   ],
 };
 
@@ -36,7 +38,7 @@ export function createPublication({ webrtc, iceServers, kinds, onLost, onClose }
       if (track === entry.track) continue;
       entry.track = track;
       entry.sender.replaceTrack(track).catch(reportFailure);
-      // Fires when the system takes the device away, never for track.stop().
+      // A browser fires this when the device is unplugged or revoked, never for track.stop().
       if (track) track.onended = () => reportFailure(new Error(`The ${entry.kind} track ended.`));
     }
   }

@@ -125,7 +125,7 @@ export function createJanusMediaServer({
       token: createPublisherToken(tokenSecret, room.id),
     };
     const { data, jsep } = await api
-      .sendMessage(session, request, { type: 'offer', sdp: offerSdp })
+      .sendMessage(session, request, { type: 'offer', sdp: offerSdp, rid_order: 'lmh' })
       .catch(error => {
         const isInvalidOffer = INVALID_OFFER_CODES.includes(error.janusCode);
         throw isInvalidOffer ? createInvalidOfferError(error.message, error) : error;
