@@ -2,10 +2,8 @@ import { getApps, initializeApp } from 'firebase-admin/app';
 
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../environment.js';
 
-const APP_NAME = 'chalkbell-dev';
-
-/** The process's Admin SDK app on the emulators. */
-export function getAdminApp() {
+/** The process's Admin SDK app for `projectId` on the emulators. */
+export function getAdminApp(projectId = PROJECT_ID) {
   // The Admin SDK takes these settings only from the environment. Without the last one and
   // serviceAccountId, it asks the cloud metadata address for credentials.
   process.env.FIRESTORE_EMULATOR_HOST ??= `${LOOPBACK_HOST}:${PORTS.firestore}`;
@@ -13,8 +11,8 @@ export function getAdminApp() {
   process.env.METADATA_SERVER_DETECTION = 'none';
 
   const options = {
-    projectId: PROJECT_ID,
-    serviceAccountId: `emulator@${PROJECT_ID}.iam.gserviceaccount.com`,
+    projectId,
+    serviceAccountId: `emulator@${projectId}.iam.gserviceaccount.com`,
   };
-  return getApps().find(app => app.name === APP_NAME) ?? initializeApp(options, APP_NAME);
+  return getApps().find(app => app.name === projectId) ?? initializeApp(options, projectId);
 }

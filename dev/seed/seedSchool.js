@@ -14,9 +14,11 @@ async function seedClassroom(services, owner, { state, ...fields }) {
 export async function seedSchool(services) {
   const passwordHash = await hashPassword(PASSWORD);
   const accounts = await Promise.all(
-    ACCOUNTS.map(fields =>
-      createAccount(services, { ...fields, schoolId: SCHOOL_ID, passwordHash })
-    )
+    ACCOUNTS.map((fields, index) => {
+      // The fake video draws a teacher for an id that contains "teacher".
+      const id = `${fields.role}${index + 1}-${SCHOOL_ID}`;
+      return createAccount(services, { ...fields, id, schoolId: SCHOOL_ID, passwordHash });
+    })
   );
   const [owner] = accounts;
   await Promise.all(CLASSROOMS.map(classroom => seedClassroom(services, owner, classroom)));

@@ -4,7 +4,7 @@ import { createAccount } from '@chalkbell/functions/src/accounts/createAccount';
 import { hashPassword } from '@chalkbell/functions/src/accounts/passwords';
 import { createClassroom } from '@chalkbell/functions/src/classrooms/createClassroom';
 
-import { firestore } from './admin.js';
+import { firestore as sharedFirestore } from './admin.js';
 
 const TEST_PASSWORD = 'test-password';
 
@@ -18,7 +18,7 @@ function getPasswordHash(password) {
 }
 
 /** A school that shares no id with any other, so tests need no reset and can run in parallel. */
-export function createTestSchool() {
+export function createTestSchool({ firestore = sharedFirestore } = {}) {
   const schoolId = randomBytes(6).toString('hex');
   let accountCount = 0;
   let firstTeacherPromise;
@@ -26,6 +26,8 @@ export function createTestSchool() {
   async function addAccount(role, { password = TEST_PASSWORD, ...overrides }) {
     accountCount += 1;
     const fields = {
+      // The fake video draws a teacher for an id that contains "teacher".
+      id: `${role}${accountCount}-${schoolId}`,
       schoolId,
       role,
       loginId: `${role}${accountCount}.${schoolId}`,

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
@@ -8,6 +10,7 @@ import { getCollections } from '../references.js';
 import { getCredentialRef, loginIdSchema } from './credentials.js';
 
 const accountSchema = z.object({
+  id: idSchema.default(() => randomUUID()),
   schoolId: idSchema,
   loginId: loginIdSchema,
   displayName: z.string().trim().min(1).max(100),
@@ -17,13 +20,13 @@ const accountSchema = z.object({
 });
 
 /**
- * Creates an account and resolves to it with its `id`. `passwordHash` comes from hashPassword.
- * Firebase Authentication creates the user by itself at the first sign-in.
+ * Creates an account and resolves to it with its `id`, which is random unless it is given.
+ * `passwordHash` comes from hashPassword. The first sign-in creates the Authentication user.
  */
 export async function createAccount({ firestore }, { passwordHash, ...fields }) {
-  const account = parseInput(accountSchema, fields);
-  const accountRef = getCollections(firestore).accounts.doc();
-  const credential = { accountId: accountRef.id, passwordHash, deviceHashes: [] };
+  const { id, ...account } = parseInput(accountSchema, fields);
+  const accountRef = getCollections(firestore).accounts.doc(id);
+  const credential = { accountId: id, passwordHash, deviceHashes: [] };
   try {
     await firestore
       .batch()
@@ -34,5 +37,5 @@ export async function createAccount({ firestore }, { passwordHash, ...fields }) 
     if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
     throw new Refusal(ErrorReason.INVALID_INPUT, `loginId "${account.loginId}" is already in use.`);
   }
-  return { ...account, id: accountRef.id };
+  return { ...account, id };
 }
