@@ -3,12 +3,12 @@
 export const SCHOOL_ID = 'riverside';
 export const PASSWORD = 'chalkbell';
 
-export const TEACHERS = [
+const TEACHERS = [
   { loginId: 'nadia.r', displayName: 'Ms. Nadia', role: 'teacher', isSchoolAdmin: true },
   { loginId: 'anton.b', displayName: 'Mr. Anton', role: 'teacher' },
 ];
 
-export const STUDENTS = [
+const STUDENTS = [
   { loginId: 'amara.k', displayName: 'Amara K.', role: 'student' },
   { loginId: 'mateo.r', displayName: 'Mateo R.', role: 'student' },
   { loginId: 'priya.s', displayName: 'Priya S.', role: 'student' },
@@ -17,7 +17,7 @@ export const STUDENTS = [
   { loginId: 'zoe.o', displayName: 'Zoë O.', role: 'student' },
 ];
 
-export const DISABLED_ACCOUNT = {
+const DISABLED_ACCOUNT = {
   loginId: 'sam.t',
   displayName: 'Sam T.',
   role: 'student',
