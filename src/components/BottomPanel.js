@@ -45,6 +45,7 @@ export default function BottomPanel({ progress, header, onClose, children }) {
   return (
     <View style={[styles.area, { paddingTop: insets.top + spacing.sm }]}>
       <Animated.View
+        testID="bottom-panel"
         onLayout={event => panelHeight.set(event.nativeEvent.layout.height)}
         style={[
           styles.panel,

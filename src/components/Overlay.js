@@ -25,6 +25,7 @@ export default function Overlay({
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   useAndroidBack(onDismiss, isTopmost && Boolean(onDismiss));
 
+  // Otherwise the keyboard of an input behind the scrim would stay open.
   useEffect(() => Keyboard.dismiss(), []);
 
   return (

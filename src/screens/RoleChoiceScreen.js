@@ -15,7 +15,9 @@ export default function RoleChoiceScreen({ navigation, route }) {
   const isOnline = useIsOnline();
   const summary = useCurrentSummary(route.params.summary);
   const [selectedRole, setSelectedRole] = useState(null);
-  const [isConfirmVisible, setIsConfirmVisible] = useState(false);
+  // The dialog keeps the name that it opened with, even if the summary changes beneath it.
+  const [confirmation, setConfirmation] = useState({ isVisible: false, leadName: null });
+  const closeConfirmation = () => setConfirmation({ ...confirmation, isVisible: false });
   const { leadName, title } = summary;
   const classRole = selectedRole ?? (leadName ? 'observer' : 'lead');
 
@@ -26,13 +28,13 @@ export default function RoleChoiceScreen({ navigation, route }) {
   }, [account, navigation, route.name, summary]);
 
   function enterClassroom({ shouldReplaceLead }) {
-    setIsConfirmVisible(false);
+    closeConfirmation();
     const params = { summary, classRole, shouldReplaceLead };
     if (navigation.isFocused()) openJoinStep(navigation, { route: { name: 'Classroom', params } });
   }
 
   function submitRole() {
-    if (classRole === 'lead' && leadName) setIsConfirmVisible(true);
+    if (classRole === 'lead' && leadName) setConfirmation({ isVisible: true, leadName });
     else enterClassroom({ shouldReplaceLead: false });
   }
 
@@ -47,13 +49,13 @@ export default function RoleChoiceScreen({ navigation, route }) {
         <SignedInAs onSwitchAccount={signOut} />
       </JoinLayout>
       <ConfirmDialog
-        isVisible={isConfirmVisible && Boolean(leadName)}
+        isVisible={confirmation.isVisible}
         icon="repeat"
-        title={`Replace ${leadName}?`}
-        message={`You’ll lead ${title}. ${leadName} stays in the class as an observing teacher.`}
+        title={`Replace ${confirmation.leadName}?`}
+        message={`You’ll lead ${title}. ${confirmation.leadName} stays in the class as an observing teacher.`}
         confirmLabel="Replace"
         onConfirm={() => enterClassroom({ shouldReplaceLead: true })}
-        onCancel={() => setIsConfirmVisible(false)}
+        onCancel={closeConfirmation}
       />
     </View>
   );

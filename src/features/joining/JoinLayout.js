@@ -7,7 +7,8 @@ import { borderWidths, colors, sizes, spacing, useLayout } from '../../theme';
 
 // How far the first card reaches into the brand band above it.
 const BAND_OVERLAP = 48;
-const TABLET_TOP_SPACE_RATIO = 0.12;
+// On a tablet, the column starts where one of this height would be centered.
+const TYPICAL_COLUMN_HEIGHT = 740;
 
 /**
  * The frame of the screens between Scan and the classroom: Back, `intro`, `children` and `footer`.
@@ -31,7 +32,7 @@ export default function JoinLayout({ intro, footer, hasBand = false, children })
       {isSideBySide ? (
         <ScrollView
           style={[styles.side, hasBand && styles.sideBand]}
-          contentContainerStyle={{ paddingTop: insets.top + spacing.xs, paddingLeft: insets.left }}
+          contentContainerStyle={{ paddingTop: insets.top, paddingLeft: insets.left }}
         >
           {header}
         </ScrollView>
@@ -54,7 +55,9 @@ export default function JoinLayout({ intro, footer, hasBand = false, children })
             <View
               style={[
                 hasBand && [styles.bandFill, styles.band],
-                !isPhone && { paddingTop: height * TABLET_TOP_SPACE_RATIO },
+                !isPhone && {
+                  paddingTop: Math.max(spacing.md, (height - TYPICAL_COLUMN_HEIGHT) / 2),
+                },
               ]}
             >
               {header}
@@ -99,7 +102,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: spacing.screenInset,
   },
-  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  header: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.lg },
   bandFill: { backgroundColor: colors.accentBrand },
   band: {
     paddingBottom: BAND_OVERLAP,
@@ -108,6 +111,6 @@ const styles = StyleSheet.create({
   },
   body: { gap: spacing.md },
   overlappingBody: { marginTop: -BAND_OVERLAP },
-  sideBySideBody: { justifyContent: 'center', gap: spacing.sm, paddingTop: spacing.sm },
-  footer: { paddingTop: spacing.xxs, paddingBottom: spacing.md },
+  sideBySideBody: { gap: spacing.sm, paddingTop: spacing.sm },
+  footer: { paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

@@ -3,6 +3,9 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText, controlStyles, Icon, IconTile } from '../../components';
 import { borderWidths, colors, radii, shadows, spacing, useLayout } from '../../theme';
 
+// Below this window height, both options fit only in their smaller size.
+const MIN_HEIGHT_FOR_FULL_SIZE = 720;
+
 export default function RoleOption({
   icon,
   fill,
@@ -12,7 +15,7 @@ export default function RoleOption({
   onSelect,
   children,
 }) {
-  const isShort = useLayout().breakpoint === 'compactHeight';
+  const isShort = useLayout().height < MIN_HEIGHT_FOR_FULL_SIZE;
 
   return (
     <Pressable

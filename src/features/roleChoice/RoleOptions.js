@@ -12,7 +12,7 @@ export default function RoleOptions({ leadName, classRole, onSelect }) {
         icon="star"
         fill={colors.accentBrand}
         title={leadName ? 'Lead teacher (replace)' : 'Lead teacher'}
-        description="Teach on camera, bring students on stage and manage hands and chat."
+        description="Teach the class and bring students on stage."
         isSelected={classRole === 'lead'}
         onSelect={() => onSelect('lead')}
       >

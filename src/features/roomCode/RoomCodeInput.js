@@ -3,7 +3,7 @@ import { Fragment, useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '../../components';
-import { borderWidths, colors, radii, sizes, spacing, typography } from '../../theme';
+import { borderWidths, colors, sizes, spacing, typography } from '../../theme';
 
 // Latin letters and digits, without suggestions.
 const KEYBOARD_TYPE = Platform.select({ android: 'visible-password', ios: 'ascii-capable' });
@@ -68,11 +68,17 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     borderWidth: borderWidths.regular,
     borderColor: colors.border,
-    borderRadius: radii.small,
+    borderRadius: 12,
   },
   activeCell: { backgroundColor: colors.accentBrandTint, borderWidth: borderWidths.thick },
   invalidCell: { borderColor: colors.textError },
   dash: { width: 12, height: 3, marginHorizontal: spacing.xxs, backgroundColor: colors.border },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
-  input: { opacity: 0.02, color: 'transparent', fontSize: typography.field.fontSize },
+  input: {
+    opacity: 0.02,
+    color: 'transparent',
+    fontSize: typography.field.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

@@ -6,7 +6,13 @@ import ClassroomLabel from '../joining/ClassroomLabel';
 import { formatJoinDate } from './formatJoinDate';
 
 export default function RecentClassList({ recentClasses, pendingRoomId, onSelect }) {
-  if (recentClasses.length === 0) return null;
+  if (recentClasses.length === 0) {
+    return (
+      <AppText variant="caption" color={colors.textSecondary} style={styles.emptyMessage}>
+        Your teacher has the code. Classes that you join will show up here.
+      </AppText>
+    );
+  }
 
   return (
     <View style={styles.list}>
@@ -50,6 +56,7 @@ export default function RecentClassList({ recentClasses, pendingRoomId, onSelect
 
 const styles = StyleSheet.create({
   list: { paddingTop: spacing.sm },
+  emptyMessage: { paddingHorizontal: spacing.xxxl, paddingTop: spacing.xxs, textAlign: 'center' },
   heading: { marginBottom: spacing.xxs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
   dividedRow: { borderTopWidth: borderWidths.thin, borderColor: colors.divider },

@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { spacing } from '../../theme';
-
 const CORNERS_PATH =
   'M3 46V25A22 22 0 0 1 25 3h21M194 3h21a22 22 0 0 1 22 22v21M237 194v21a22 22 0 0 1-22 22h-21M46 237H25a22 22 0 0 1-22-22v-21';
 
@@ -20,12 +18,15 @@ export default function ScanFrame({ color }) {
 }
 
 const styles = StyleSheet.create({
+  // Equal insets center the frame on the camera's image and keep it clear of the pill.
   area: {
-    flex: 1,
+    position: 'absolute',
+    top: 68,
+    bottom: 68,
+    left: 0,
+    right: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingTop: spacing.xl,
-    paddingBottom: spacing.xxs,
   },
-  frame: { flex: 1, width: '68%', maxHeight: 280 },
+  frame: { flex: 1, width: '70%', maxHeight: 280 },
 });

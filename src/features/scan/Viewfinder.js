@@ -87,12 +87,17 @@ export default function Viewfinder({ notice, isLoading, isPaused, onScan, style 
 }
 
 const styles = StyleSheet.create({
-  viewfinder: { overflow: 'hidden', backgroundColor: colors.stage, borderRadius: radii.large },
+  viewfinder: {
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    backgroundColor: colors.stage,
+    borderRadius: radii.large,
+  },
   footer: {
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.md,
   },
 });

@@ -7,12 +7,17 @@ import App from '../../../App.js';
 import { getFakeMediaServices } from '../../../dev/liveMedia/fakeMediaServices.js';
 import { closeBackends, openBackend, signIn } from '../../support/index.js';
 import { scanQrCode } from './device.js';
+import { restoreRequests, waitForRequests } from './network.js';
 
-// The app unmounts first, so that nothing uses a closed backend.
-afterEach(async () => {
+/** Unmounts the app, lets it finish leaving its classroom, and closes every backend. */
+export async function quitApp() {
+  restoreRequests();
   await cleanupAsync();
+  await waitForRequests();
   await closeBackends();
-});
+}
+
+afterEach(quitApp);
 
 async function openStoredSession(account) {
   const { id, schoolId, loginId, displayName, role } = account;
@@ -25,6 +30,8 @@ async function openStoredSession(account) {
  * `account`, the device has that account's stored session. Other options replace a service.
  */
 export async function launchApp({ account, ...serviceOverrides } = {}) {
+  // The emulators update the app at any moment, which no act() scope can enclose.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const backend =
     serviceOverrides.backend ?? (account ? await openStoredSession(account) : openBackend());
   const services = { ...getFakeMediaServices(), ...serviceOverrides, backend };

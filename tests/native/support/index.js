@@ -1,4 +1,4 @@
-export { launchApp, pressButton, pressControl, scanClassroom, typeText } from './app.js';
+export { launchApp, pressButton, pressControl, quitApp, scanClassroom, typeText } from './app.js';
 export {
   openLink,
   pressAndroidBack,
@@ -7,3 +7,5 @@ export {
   setWindowSize,
   WINDOW_SIZES,
 } from './device.js';
+export { findClassroom, findHeading, submitSignIn } from './joining.js';
+export { failRequests, holdRequests, restoreRequests } from './network.js';
