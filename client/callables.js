@@ -6,7 +6,7 @@ import { convertError } from './errors.js';
 const DEFAULT_TIMEOUT_MS = 20_000;
 
 /** Returns `(backend, input, options) => Promise`, which rejects with a ClientError. */
-function defineCallable(name) {
+export function defineCallable(name) {
   return async (backend, input, { timeoutMs = DEFAULT_TIMEOUT_MS } = {}) => {
     try {
       const response = await httpsCallable(backend.functions, name, { timeout: timeoutMs })(input);
