@@ -126,6 +126,12 @@ describe('capacity', () => {
     await expectRefusal(room.joinStudent(), 'classroom-full');
   });
 
+  test('admits a teacher to a full classroom', async () => {
+    const room = await createRoom();
+    await fillClassroom(room, 0);
+    await expect(room.join(room.teacher, 'lead')).resolves.toMatchObject({ classRole: 'lead' });
+  });
+
   test('lets a connected participant rejoin a full classroom', async () => {
     const room = await createLiveRoom();
     await fillClassroom(room, 2);

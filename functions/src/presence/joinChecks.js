@@ -38,8 +38,10 @@ export function requireResumable(presence, { sessionId, resumeLessonId }, caller
   }
 }
 
-export function requireCapacity({ participant }, connectedCount) {
-  if (!participant?.connected && connectedCount >= MAX_CONNECTED_PARTICIPANTS) {
+/** Teachers are exempt, so that a full waiting room cannot keep its own lesson from starting. */
+export function requireCapacity({ participant }, connectedCount, caller) {
+  if (caller.role === 'teacher' || participant?.connected) return;
+  if (connectedCount >= MAX_CONNECTED_PARTICIPANTS) {
     throw new Refusal(ErrorReason.CLASSROOM_FULL, `${connectedCount} participants are connected.`);
   }
 }

@@ -88,7 +88,7 @@ async function join(transaction, refs, input, caller) {
   ]);
   requireJoinable(presence.classroom, caller);
   if (resumeLessonId) requireResumable(presence, input, caller);
-  requireCapacity(presence, countSnapshot.data().count);
+  requireCapacity(presence, countSnapshot.data().count, caller);
 
   // A first join that is retried after a lost response must not take the lead a second time.
   const visit = isSameVisit(presence, sessionId, caller)
