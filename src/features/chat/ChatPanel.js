@@ -17,5 +17,5 @@ export default function ChatPanel() {
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, gap: spacing.xs, paddingBottom: 10 },
+  panel: { flex: 1, gap: spacing.xs, paddingTop: spacing.xxs, paddingBottom: 10 },
 });

@@ -35,7 +35,7 @@ function ReceivedMessage({ message }) {
           <AppText variant="labelStrong" numberOfLines={1} style={styles.name}>
             {senderName}
           </AppText>
-          <AppText variant="label" color={colors.textSecondary}>
+          <AppText variant="label" color={colors.textSecondary} style={styles.details}>
             {`${isTeacher ? ' · Teacher' : ''} · ${formatClockTime(sentAtMs)}`}
           </AppText>
         </View>
@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
   },
   byline: { maxWidth: '100%', flexDirection: 'row' },
   name: { flexShrink: 1 },
+  details: { flexShrink: 0 },
   bubble: {
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,

@@ -18,11 +18,10 @@ const TABS = [
 export default function SidePanel({ isVisible }) {
   const session = useSession();
   const isLead = useClassroom(selectIsLead);
-  const { breakpoint } = useLayout();
+  const { isPhone } = useLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [tabKey, setTabKey] = useState(isLead ? 'roster' : 'chat');
   const isRosterSelected = tabKey === 'roster';
-  const isPhone = breakpoint === 'compact' || breakpoint === 'compactHeight';
 
   useEffect(
     () => session.setRosterVisible(isVisible && isRosterSelected),

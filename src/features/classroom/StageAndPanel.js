@@ -26,17 +26,19 @@ export default function StageAndPanel({ layoutState, stage, panel }) {
   const isStacked = layout.breakpoint === 'compact' || !layout.isLandscape;
   const hasRail = layout.breakpoint === 'compactHeight';
   const panelWidth = hasRail ? Math.min(sizes.sidePanel, layout.width * 0.4) : sizes.sidePanel;
-  const gap = layout.breakpoint === 'compact' || hasRail ? spacing.xs : spacing.md;
+  const gap = layout.isPhone ? spacing.xs : spacing.md;
   const slideDistance = isStacked ? layout.width : panelWidth + gap;
 
   const stageStyle = useAnimatedStyle(() => ({
     flexGrow: isStacked ? hiddenProgress.get() : 1,
     marginRight: isStacked ? 0 : slideDistance * (1 - hiddenProgress.get()),
   }));
-  const panelStyle = useAnimatedStyle(() => ({
-    opacity: 1 - hiddenProgress.get(),
-    transform: [{ translateX: slideDistance * hiddenProgress.get() }],
-  }));
+  const panelStyle = useAnimatedStyle(() => {
+    const progress = hiddenProgress.get();
+    // The hidden panel rests inside the screen, where focus cannot scroll the layout sideways.
+    const translateX = progress === 1 ? 0 : slideDistance * progress;
+    return { opacity: 1 - progress, transform: [{ translateX }] };
+  });
 
   const swipe = Gesture.Pan()
     .withTestId('panel-swipe')

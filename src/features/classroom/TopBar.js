@@ -12,9 +12,9 @@ const ROLE_LABELS = { lead: 'Lead teacher', observer: 'Observing teacher', stude
 export default function TopBar({ onLeave }) {
   const title = useClassroom(state => state.classroom.title);
   const classRole = useClassroom(state => state.self.classRole);
-  const isPhone = useLayout().breakpoint === 'compact';
+  const isCompact = useLayout().breakpoint === 'compact';
 
-  if (isPhone) {
+  if (isCompact) {
     return (
       <View style={styles.bar}>
         <View style={styles.phoneTitles}>

@@ -24,14 +24,13 @@ function selectContent(state) {
 /** Fills the large video while no lead teacher is connected. */
 export default function AbsentLeadState() {
   const content = useClassroom(selectContent);
-  const { breakpoint } = useLayout();
-  const isTablet = breakpoint === 'medium' || breakpoint === 'expanded';
+  const { isPhone } = useLayout();
 
   return (
     <EmptyState
       isOnStage
       fill={colors.accentBrand}
-      size={isTablet ? 'large' : 'regular'}
+      size={isPhone ? 'regular' : 'large'}
       style={styles.state}
       {...content}
     />

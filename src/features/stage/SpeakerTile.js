@@ -17,11 +17,10 @@ function getMissingVideoText({ isCameraOff, hasFeed }) {
 export default function SpeakerTile({ participantId, isSmall = false, fit = 'cover' }) {
   const { VideoView } = useServices();
   const speaker = useSpeaker(participantId);
-  const { breakpoint } = useLayout();
-  const isPhone = breakpoint === 'compact' || breakpoint === 'compactHeight';
+  const { isPhone } = useLayout();
   const label = speaker.isSelf ? 'You' : speaker.name;
   const isTiny = isSmall && isPhone;
-  const labelInset = isSmall || isPhone ? 6 : spacing.sm;
+  const labelInset = (isSmall ? 6 : spacing.sm) * (isPhone ? 0.5 : 1);
 
   return (
     <Animated.View entering={FADE_IN} style={styles.tile}>
@@ -61,6 +60,7 @@ export default function SpeakerTile({ participantId, isSmall = false, fit = 'cov
         color={speaker.isSpeaking && speaker.isLead ? colors.textPrimary : colors.textOnStage}
         style={[
           styles.label,
+          isTiny && styles.tinyLabel,
           { left: labelInset, bottom: labelInset, maxWidth: isSmall ? '88%' : '55%' },
         ]}
       />
@@ -86,4 +86,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.video,
   },
   label: { position: 'absolute' },
+  tinyLabel: { minHeight: 18, paddingHorizontal: 6 },
 });

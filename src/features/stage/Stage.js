@@ -44,10 +44,9 @@ function useTiles() {
 
 export default function Stage({ layoutState, onLeave }) {
   const { isFullScreen, isPanelVisible, setFullScreen } = layoutState;
-  const { breakpoint, isLandscape } = useLayout();
+  const { breakpoint, isLandscape, isPhone } = useLayout();
   const { largeId, smallId, swapTiles } = useTiles();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isPhone = breakpoint === 'compact' || breakpoint === 'compactHeight';
   const isFrameless = isFullScreen || breakpoint === 'compactHeight';
   const isCramped = isPhone && isKeyboardVisible;
   const smallVideoSize = SMALL_VIDEO_SIZE_BY_BREAKPOINT[breakpoint];

@@ -39,7 +39,9 @@ export default function StageNotice() {
 
   return (
     <Dialog isVisible={isVisible} label={title} contentStyle={styles.content}>
-      {stage === 'video' && <OwnPreview height={isShort ? 110 : 190} />}
+      {stage === 'video' && (
+        <OwnPreview style={isShort ? styles.shortPreview : styles.tallPreview} />
+      )}
       <View style={styles.summary}>
         <Countdown deadlineMs={deadlineMs} />
         <View style={styles.texts}>
@@ -71,12 +73,12 @@ export default function StageNotice() {
   );
 }
 
-function OwnPreview({ height }) {
+function OwnPreview({ style }) {
   const { VideoView } = useServices();
   const source = useClassroom(state => (state.stageNotice ? state.localVideo : null));
 
   return (
-    <View testID="own-preview" style={[styles.preview, { height }]}>
+    <View testID="own-preview" style={[styles.preview, style]}>
       <Icon name="video" size={32} color={colors.textOnStageSecondary} />
       {source && (
         <VideoView
@@ -123,6 +125,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.video,
     overflow: 'hidden',
   },
+  tallPreview: { height: 190 },
+  shortPreview: { width: 210, height: 140, alignSelf: 'center' },
   previewLabel: { position: 'absolute', left: spacing.xs, bottom: spacing.xs },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1, gap: 2 },

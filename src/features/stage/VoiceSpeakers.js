@@ -15,8 +15,7 @@ function selectVoiceSpeakerIds(state) {
 /** The row below the large video. `reservedWidth` is kept free for the small video. */
 export default function VoiceSpeakers({ reservedWidth }) {
   const speakerIds = useClassroom(selectVoiceSpeakerIds);
-  const { breakpoint } = useLayout();
-  const isPhone = breakpoint === 'compact' || breakpoint === 'compactHeight';
+  const { isPhone } = useLayout();
   if (speakerIds.length === 0) return null;
 
   return (

@@ -19,7 +19,7 @@ export default function StudentToolbar() {
   const ownStage = useClassroom(selectOwnStage);
   const areHandsClosed = !useClassroom(selectCanRaiseHand) && ownStage === 'none';
   const hasRail = breakpoint === 'compactHeight';
-  const isPhone = breakpoint === 'compact';
+  const isCompact = breakpoint === 'compact';
   const buttonStyle = hasRail ? railButtonStyle : styles.deviceButton;
   useAnnouncement(ownStage === 'none' ? null : `${status.title}. ${status.message}`);
 
@@ -34,8 +34,10 @@ export default function StudentToolbar() {
     return (
       <ControlRail columnCount={1}>
         {deviceButtons}
-        <ToolbarButton {...action} style={railButtonStyle} />
-        {areHandsClosed && <Hint variant="labelSmall" text="Hands are off" />}
+        <View style={railButtonStyle}>
+          <ToolbarButton {...action} />
+          {areHandsClosed && <Hint variant="labelSmall" text="is turned off" />}
+        </View>
         <AccessHint isButton style={railButtonStyle} />
       </ControlRail>
     );
@@ -45,11 +47,11 @@ export default function StudentToolbar() {
     <View style={styles.toolbar}>
       <AccessHint />
       <View role="toolbar" style={styles.row}>
-        {!isPhone && <StudentStatus {...status} />}
+        {!isCompact && <StudentStatus {...status} />}
         {deviceButtons}
         <Button {...action} isIconOff={areHandsClosed} style={styles[`${breakpoint}Action`]} />
       </View>
-      {isPhone && (areHandsClosed || ownStage !== 'none') && (
+      {isCompact && (areHandsClosed || ownStage !== 'none') && (
         <Hint variant="caption" text={status.message} />
       )}
     </View>

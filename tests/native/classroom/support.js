@@ -4,10 +4,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { createFakeLiveMedia } from '../../../dev/liveMedia/createFakeLiveMedia.js';
 import { createTestSchool } from '../../support/index.js';
-import { joinSession, leaveSessions } from '../../support/sessions.js';
+import { joinSession } from '../../support/sessions.js';
 import { launchApp, pressButton, pressControl, scanClassroom } from '../support/index.js';
-
-afterEach(leaveSessions);
 
 /** Another person's step. The app's listeners react to it, so React needs it inside act(). */
 export function runRemotely(step) {
