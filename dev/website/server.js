@@ -1,0 +1,29 @@
+import path from 'node:path';
+
+import { build, createServer } from 'vite';
+
+import { PORTS } from '../environment.js';
+import { DEV_DIRECTORY } from '../launcher/paths.js';
+
+const VITE_OPTIONS = {
+  root: path.join(DEV_DIRECTORY, 'website'),
+  // Node would load src/theme/tokens.js as CommonJS, since the root package has no "type".
+  configLoader: 'runner',
+  logLevel: 'warn',
+};
+
+/** Serves the website's dev entry on `host`, with hot reload. */
+export async function startWebsite({ addCleanup }, { host }) {
+  const server = await createServer({
+    ...VITE_OPTIONS,
+    clearScreen: false,
+    server: { host, port: PORTS.website, strictPort: true },
+  });
+  addCleanup(() => server.close());
+  await server.listen();
+}
+
+/** Writes a static build of the website's dev entry. */
+export async function buildWebsite(outputDirectory) {
+  await build({ ...VITE_OPTIONS, build: { outDir: outputDirectory, emptyOutDir: false } });
+}

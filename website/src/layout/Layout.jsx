@@ -1,0 +1,73 @@
+import { Menu, X } from 'lucide-react';
+import { useEffect, useRef, useState } from 'react';
+import { Outlet, useLocation } from 'react-router';
+
+import { IconButton, Logo, Modal } from '../components/index.js';
+import OfflineBanner from './OfflineBanner.jsx';
+import Sidebar from './Sidebar.jsx';
+
+/** The frame of every signed-in page. Below the expanded breakpoint, the sidebar is a drawer. */
+export default function Layout() {
+  const [isDrawerOpen, setIsDrawerOpen] = useState(false);
+  const closeDrawer = () => setIsDrawerOpen(false);
+  const mainRef = useRef(null);
+  const { pathname } = useLocation();
+  const previousPathnameRef = useRef(pathname);
+
+  // A page change loads no document, so the focus would stay on the link, or be lost with it.
+  useEffect(() => {
+    if (pathname !== previousPathnameRef.current) mainRef.current.focus({ preventScroll: true });
+    previousPathnameRef.current = pathname;
+  }, [pathname]);
+
+  function skipToContent(event) {
+    event.preventDefault();
+    mainRef.current.focus();
+  }
+
+  return (
+    <div className="expanded:pl-64">
+      <a
+        href="#main"
+        onClick={skipToContent}
+        className="fixed top-3 left-3 z-20 rounded-small bg-border px-4 py-3 text-button-small text-text-on-stage not-focus:-translate-y-24"
+      >
+        Skip to content
+      </a>
+      <header className="fixed inset-y-0 left-0 w-64 border-r-thick border-border bg-surface-muted max-expanded:hidden">
+        <Sidebar header={<Logo />} />
+      </header>
+      <header className="flex items-center justify-between border-b-thick border-border bg-surface-muted py-2.5 pr-3 pl-5 medium:px-8 expanded:hidden">
+        <Logo />
+        <IconButton icon={Menu} label="Menu" onClick={() => setIsDrawerOpen(true)} />
+      </header>
+      {isDrawerOpen && (
+        <Modal
+          aria-label="Menu"
+          onClose={closeDrawer}
+          onClick={event => event.target === event.currentTarget && closeDrawer()}
+          className="ml-auto h-dvh max-h-none w-76 border-l-thick border-border bg-surface-muted"
+        >
+          <Sidebar
+            header={
+              <>
+                <Logo />
+                <IconButton icon={X} label="Close" onClick={closeDrawer} />
+              </>
+            }
+            onNavigate={closeDrawer}
+          />
+        </Modal>
+      )}
+      <main
+        ref={mainRef}
+        id="main"
+        tabIndex={-1}
+        className="mx-auto max-w-340 px-5 pt-6 pb-12 medium:px-8 expanded:px-12 expanded:pt-9"
+      >
+        <OfflineBanner className="mb-6" />
+        <Outlet />
+      </main>
+    </div>
+  );
+}

@@ -1,0 +1,61 @@
+import { createAccountSession } from '@chalkbell/client/account/accountSession';
+import { createStore } from 'zustand/vanilla';
+
+import { getErrorMessage } from '../appModules.js';
+import { IDLE_TIMEOUT_MS, startIdleTimer } from './idleTimer.js';
+
+const IDLE_MESSAGE = `You were signed out after ${IDLE_TIMEOUT_MS / 60_000} minutes without activity.`;
+
+// Everything about the account ends with the tab. The device id names no one, and has to last.
+const selectStorage = key => (key.endsWith('/deviceId') ? localStorage : sessionStorage);
+
+const BROWSER_STORAGE = {
+  getItem: async key => selectStorage(key).getItem(key),
+  setItem: async (key, value) => selectStorage(key).setItem(key, value),
+  removeItem: async key => selectStorage(key).removeItem(key),
+  getAllKeys: async () => Object.keys(sessionStorage),
+};
+
+/**
+ * The app's account session, adapted to a shared computer. `lastSignOut` is null, or
+ * `{isRequested, message}` for the sign-in page.
+ */
+export function startWebSession(backend) {
+  const session = createAccountSession({
+    backend,
+    storage: BROWSER_STORAGE,
+    getRandomBytes: count => crypto.getRandomValues(new Uint8Array(count)),
+  });
+  const signOutStore = createStore(() => ({ lastSignOut: null }));
+
+  async function signIn(credentials) {
+    await session.signIn(credentials);
+    signOutStore.setState({ lastSignOut: null });
+  }
+
+  function signOut({ isRequested = true, message } = {}) {
+    signOutStore.setState({ lastSignOut: { isRequested, message } });
+    return session.signOut();
+  }
+
+  async function refreshAccount() {
+    const error = await session.refreshAccount();
+    // A change of password revokes the session too, and has already given its own reason.
+    if (error && !signOutStore.getState().lastSignOut) {
+      signOutStore.setState({ lastSignOut: { message: getErrorMessage(error) } });
+    }
+  }
+
+  function signOutIdleAccount() {
+    if (session.getAccount()) signOut({ isRequested: false, message: IDLE_MESSAGE });
+  }
+
+  const unsubscribe = session.store.subscribe(({ isRestored }) => {
+    if (!isRestored) return;
+    unsubscribe();
+    startIdleTimer(signOutIdleAccount);
+  });
+  session.start();
+
+  return { accountStore: session.store, signOutStore, signIn, signOut, refreshAccount };
+}
