@@ -52,7 +52,15 @@ module.exports = [
     },
   },
   {
-    files: ['*.config.js', '**/*.cjs', 'functions/**', 'dev/**', 'tests/**', 'benchmarks/**'],
+    files: [
+      '*.config.js',
+      '**/*.cjs',
+      'functions/**',
+      'dev/**',
+      'scripts/**',
+      'tests/**',
+      'benchmarks/**',
+    ],
     languageOptions: { globals: globals.node },
   },
   restrictImports(['index.js', 'App.js'], [SERVER_IMPORTS]),
@@ -63,6 +71,7 @@ module.exports = [
     [SERVER_IMPORTS, FIREBASE_IMPORTS, SCREEN_IMPORTS, FEATURE_IMPORTS]
   ),
   restrictImports(['client/**'], [SERVER_IMPORTS, REACT_IMPORTS]),
+  restrictImports(['scripts/**'], []),
   restrictImports(['functions/**'], [CLIENT_IMPORTS]),
   restrictImports(['functions/shared/**'], [PACKAGE_IMPORTS]),
   {

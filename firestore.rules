@@ -34,8 +34,30 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys();
     }
 
+    function getCallerAccount() {
+      return get(/databases/$(database)/documents/accounts/$(request.auth.uid)).data;
+    }
+
+    // The same comparison as getRevocationReason in functions/shared/revocation.js.
+    function hasValidAccount() {
+      return isSignedIn()
+        && !getCallerAccount().disabled
+        && request.auth.token.get('validAfter', request.auth.token.auth_time) * 1000
+          >= getCallerAccount().tokensValidAfter.toMillis();
+    }
+
+    function isInSchool(schoolId) {
+      return hasValidAccount() && getCallerAccount().schoolId == schoolId;
+    }
+
+    match /schools/{schoolId} {
+      allow get: if isInSchool(schoolId);
+    }
+
     match /accounts/{uid} {
+      // Also with a revoked token: the account tells its device why it is signed out.
       allow get: if isCaller(uid);
+      allow list: if isInSchool(resource.data.schoolId) && getCallerAccount().isSchoolAdmin;
     }
 
     match /classrooms/{roomId} {

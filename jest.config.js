@@ -1,6 +1,15 @@
 const path = require('node:path');
 
-const ESM_PACKAGES = ['nanoevents', 'p-limit', 'p-map', 'p-timeout', 'yocto-queue'];
+const ESM_PACKAGES = [
+  '@exodus/bytes',
+  'is-network-error',
+  'p-retry',
+  'nanoevents',
+  'p-limit',
+  'p-map',
+  'p-timeout',
+  'yocto-queue',
+];
 
 // Packages that Metro would compile. A name matches as a prefix.
 const UNCOMPILED_PACKAGES = [

@@ -18,6 +18,7 @@ export function defineCallable(name) {
 }
 
 export const schoolSignIn = defineCallable('schoolSignIn');
+export const requestPasswordChange = defineCallable('changePassword');
 export const getClassroomSummary = defineCallable('getClassroomSummary');
 export const joinClassroom = defineCallable('joinClassroom');
 export const leaveClassroom = defineCallable('leaveClassroom');

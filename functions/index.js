@@ -36,6 +36,10 @@ const services = {
 };
 
 export const {
+  changePassword,
+  confirmPasswordsSaved,
+  createAccounts,
+  deleteAccounts,
   endClassroom,
   finishLesson,
   getClassroomSummary,
@@ -43,9 +47,12 @@ export const {
   leaveClassroom,
   mediaToken,
   publishFeed,
+  resetPasswords,
   schoolSignIn,
+  setAccountsDisabled,
   setParticipantStage,
   unpublishFeed,
+  updateAccount,
   updateClassroomSettings,
 } = createFunctions(services);
 

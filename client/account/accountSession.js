@@ -1,9 +1,9 @@
-import { ErrorReason } from '@chalkbell/functions/shared/errorReasons';
+import { REVOCATION_REASONS } from '@chalkbell/functions/shared/revocation';
 import { onAuthStateChanged, signInWithCustomToken, signOut as signOutOfAuth } from 'firebase/auth';
 import pTimeout from 'p-timeout';
 import { createStore } from 'zustand/vanilla';
 
-import { schoolSignIn } from '../callables.js';
+import { requestPasswordChange, schoolSignIn } from '../callables.js';
 import { convertError } from '../errors.js';
 import { logError } from '../logger.js';
 import {
@@ -17,7 +17,6 @@ import { fetchAccount } from './fetchAccount.js';
 
 // The Auth SDK checks a stored session with the server first, for up to 60 s on a stalled network.
 const AUTH_READY_TIMEOUT_MS = 1_000;
-const REVOKED_REASONS = [ErrorReason.ACCOUNT_DISABLED, ErrorReason.SIGN_IN_REQUIRED];
 
 /**
  * The signed-in account, as a store of `{isRestored, account}`. `storage` has AsyncStorage's
@@ -60,12 +59,17 @@ export function createAccountSession({ backend, storage, getRandomBytes }) {
     );
   }
 
+  function followAuthUser(user) {
+    const account = getAccount();
+    if (!user) clearAccount();
+    // Browser tabs share the storage but not the session, so the last account can be another tab's.
+    else if (account && account.id !== user.uid) restoreAccount();
+  }
+
   /** Restores the stored session, then follows the Auth SDK's. Returns a function that stops. */
   function start() {
     const unsubscribePromise = restoreAccount().then(() =>
-      onAuthStateChanged(auth, user => {
-        if (user?.uid !== getAccount()?.id) clearAccount();
-      })
+      onAuthStateChanged(auth, followAuthUser)
     );
     return () => {
       unsubscribePromise.then(unsubscribe => unsubscribe());
@@ -80,6 +84,18 @@ export function createAccountSession({ backend, storage, getRandomBytes }) {
       await signInWithCustomToken(auth, customToken);
       await setAccount(account);
       return account;
+    } catch (error) {
+      throw convertError(error);
+    }
+  }
+
+  /** Revokes the account's tokens, and signs this device in with a new one. */
+  async function changePassword({ currentPassword, newPassword }) {
+    try {
+      const deviceId = await getOrCreateDeviceId(storage, getRandomBytes);
+      const input = { currentPassword, newPassword, deviceId };
+      const { customToken } = await requestPasswordChange(backend, input);
+      await signInWithCustomToken(auth, customToken);
     } catch (error) {
       throw convertError(error);
     }
@@ -106,11 +122,11 @@ export function createAccountSession({ backend, storage, getRandomBytes }) {
       if (hasChanged && getAccount() === account) await setAccount(currentAccount);
       return null;
     } catch (error) {
-      if (!REVOKED_REASONS.includes(error.reason) || getAccount() !== account) return null;
+      if (!REVOCATION_REASONS.includes(error.reason) || getAccount() !== account) return null;
       await signOut();
       return error;
     }
   }
 
-  return { store, getAccount, start, signIn, signOut, refreshAccount };
+  return { store, getAccount, start, signIn, changePassword, signOut, refreshAccount };
 }

@@ -1,11 +1,11 @@
-import { ErrorReason } from '@chalkbell/functions/shared/errorReasons';
+import { getRevocationReason } from '@chalkbell/functions/shared/revocation';
 import { getIdTokenResult } from 'firebase/auth';
 import { doc, getDocFromServer } from 'firebase/firestore';
 
 import { ClientError, convertError } from '../errors.js';
 
 /**
- * Reads the signed-in account from the server. Rejects with `account-disabled` or `sign-in-required`
+ * Reads the signed-in account from the server. Rejects with one of REVOCATION_REASONS
  * when the school has revoked the session, which the ID token alone hides for up to an hour.
  */
 export async function fetchAccount({ auth, firestore }) {
@@ -17,15 +17,9 @@ export async function fetchAccount({ auth, firestore }) {
     throw convertError(error);
   });
 
-  if (!snapshot.exists()) {
-    throw new ClientError(ErrorReason.SIGN_IN_REQUIRED, `accounts/${user.uid} does not exist`);
-  }
-  const { schoolId, loginId, displayName, role, disabled, tokensValidAfter } = snapshot.data();
-  if (disabled) {
-    throw new ClientError(ErrorReason.ACCOUNT_DISABLED, `accounts/${user.uid} is disabled`);
-  }
-  if (tokensValidAfter && Number(token.claims.auth_time) < tokensValidAfter.seconds) {
-    throw new ClientError(ErrorReason.SIGN_IN_REQUIRED, 'auth_time precedes tokensValidAfter');
-  }
+  const reason = getRevocationReason(snapshot.data(), token.claims);
+  if (reason) throw new ClientError(reason, `The ID token of accounts/${user.uid} is revoked`);
+
+  const { schoolId, loginId, displayName, role } = snapshot.data();
   return { id: user.uid, schoolId, loginId, displayName, role };
 }

@@ -3,6 +3,10 @@ import { createFunctions } from '@chalkbell/functions/src/createFunctions';
 import { createDevServices } from './services.js';
 
 export const {
+  changePassword,
+  confirmPasswordsSaved,
+  createAccounts,
+  deleteAccounts,
   endClassroom,
   finishLesson,
   getClassroomSummary,
@@ -10,8 +14,11 @@ export const {
   leaveClassroom,
   mediaToken,
   publishFeed,
+  resetPasswords,
   schoolSignIn,
+  setAccountsDisabled,
   setParticipantStage,
   unpublishFeed,
+  updateAccount,
   updateClassroomSettings,
 } = createFunctions(createDevServices());

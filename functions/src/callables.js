@@ -1,3 +1,4 @@
+export { changePassword } from './accounts/changePassword.js';
 export { schoolSignIn } from './accounts/schoolSignIn.js';
 export { endClassroom } from './classrooms/endClassroom.js';
 export { getClassroomSummary } from './classrooms/getClassroomSummary.js';
@@ -8,4 +9,10 @@ export { publishFeed } from './media/publishFeed.js';
 export { unpublishFeed } from './media/unpublishFeed.js';
 export { joinClassroom } from './presence/joinClassroom.js';
 export { leaveClassroom } from './presence/leaveClassroom.js';
+export { confirmPasswordsSaved } from './schools/confirmPasswordsSaved.js';
+export { createAccounts } from './schools/createAccounts.js';
+export { deleteAccounts } from './schools/deleteAccounts.js';
+export { resetPasswords } from './schools/resetPasswords.js';
+export { setAccountsDisabled } from './schools/setAccountsDisabled.js';
+export { updateAccount } from './schools/updateAccount.js';
 export { setParticipantStage } from './stage/setParticipantStage.js';

@@ -11,7 +11,7 @@ export function createFunctions(services) {
   return Object.fromEntries(
     Object.entries(callables).map(([name, callable]) => [
       name,
-      onCall(request => handleCall(services, callable, request)),
+      onCall(callable.options ?? {}, request => handleCall(services, callable, request)),
     ])
   );
 }

@@ -12,7 +12,10 @@ function getCaptureMessage({ kind }) {
 
 /** Each value is the user's text, or a function from the error's `details` to that text. */
 const MESSAGE_BY_REASON = {
+  [ErrorReason.ACCOUNT_DELETED]: 'Your school removed this account.',
   [ErrorReason.ACCOUNT_DISABLED]: 'Account disabled. Ask your school for help.',
+  [ErrorReason.ACCOUNT_NOT_FOUND]: 'That account no longer exists.',
+  [ErrorReason.ADMIN_REQUIRED]: 'Only a school admin can do that.',
   [ErrorReason.BROADCAST_CLASSROOM]: 'Broadcast is watched on the web',
   [ErrorReason.CAMERA_UNAVAILABLE]: 'Their camera access is off. Try voice instead.',
   [ErrorReason.CAPTURE_FAILED]: getCaptureMessage,
@@ -25,6 +28,7 @@ const MESSAGE_BY_REASON = {
   [ErrorReason.LEAD_TAKEN]: ({ leadName }) => `${leadName ?? 'Another teacher'} is leading now.`,
   [ErrorReason.LESSON_FINISHED]: 'The lesson has finished',
   [ErrorReason.LESSON_NOT_LIVE]: 'The lesson hasn’t started yet.',
+  [ErrorReason.LOGIN_ID_TAKEN]: 'That account ID is already in use.',
   [ErrorReason.MEDIA_UNAVAILABLE]: 'Sound and video aren’t working right now.',
   [ErrorReason.MICROPHONE_UNAVAILABLE]: 'Their microphone access is off.',
   [ErrorReason.NETWORK_UNAVAILABLE]: 'Couldn’t connect. Check your Wi-Fi and try again.',
@@ -32,8 +36,11 @@ const MESSAGE_BY_REASON = {
   [ErrorReason.NOT_ON_STAGE]: 'You aren’t on stage anymore.',
   [ErrorReason.OTHER_SCHOOL]: 'This class belongs to another school',
   [ErrorReason.OWNER_REQUIRED]: 'Only the teacher who made this class can do that.',
+  [ErrorReason.OWN_ACCOUNT]: 'You can’t do that to your own account. Ask another admin.',
   [ErrorReason.PARTICIPANT_UNAVAILABLE]: 'They aren’t in the class right now.',
+  [ErrorReason.PASSWORD_CHANGED]: 'Your password was changed. Sign in with the new one.',
   [ErrorReason.RATE_LIMITED]: 'That was too fast. Wait a moment and try again.',
+  [ErrorReason.ROLE_CHANGED]: 'Your school changed your role. Please sign in again.',
   [ErrorReason.SESSION_REPLACED]: 'You joined this class on another device',
   [ErrorReason.SIGN_IN_REQUIRED]: 'Please sign in again.',
   [ErrorReason.SIGN_IN_THROTTLED]: getThrottledMessage,

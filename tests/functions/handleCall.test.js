@@ -33,7 +33,7 @@ test('refuses a disabled account', async () => {
 });
 
 test('refuses a token whose account does not exist', async () => {
-  await expectRefusal(room.join({ id: 'deleted' }, 'student'), 'sign-in-required');
+  await expectRefusal(room.join({ id: 'deleted' }, 'student'), 'account-deleted');
 });
 
 test('refuses a token from before tokensValidAfter', async () => {

@@ -1,6 +1,7 @@
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
 import { ErrorReason } from '@chalkbell/functions/shared/errorReasons';
+import { REVOCATION_REASONS } from '@chalkbell/functions/shared/revocation';
 
 import { joinClassroom, leaveClassroom } from '../../callables.js';
 import { convertError } from '../../errors.js';
@@ -11,13 +12,12 @@ const REJOIN_TIMEOUT_MS = 8_000;
 
 // A rejoin that is refused for one of these reasons can never succeed.
 const FINAL_REASONS = [
-  ErrorReason.ACCOUNT_DISABLED,
+  ...REVOCATION_REASONS,
   ErrorReason.CLASSROOM_ENDED,
   ErrorReason.CLASSROOM_NOT_FOUND,
   ErrorReason.LESSON_FINISHED,
   ErrorReason.OTHER_SCHOOL,
   ErrorReason.SESSION_REPLACED,
-  ErrorReason.SIGN_IN_REQUIRED,
 ];
 
 /**

@@ -76,9 +76,18 @@ export function createMediaController(context, { createLiveMedia, onLoss, onCapt
     synchronize();
   }
 
+  /** The server replaces the media room when it removes an account from the class. */
+  function reopenLink() {
+    if (!link) return;
+    disconnect();
+    connect();
+  }
+
   bindMediaEvents(context, liveMedia);
   [
     liveMedia.onLinkLost(error => handleLoss(error ?? new Error('Media link lost'))),
+    // Before selectIsLive, so that the first snapshot of the classroom finds no link to reopen.
+    watchStore(store, state => state.classroom?.mediaRoomVersion, reopenLink),
     watchStore(store, selectIsLive, synchronize),
     watchStore(store, selectPublication, synchronize),
     watchStore(store, selectIsPreviewEnabled, synchronize),

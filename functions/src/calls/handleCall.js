@@ -1,6 +1,7 @@
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 import { ErrorReason } from '../../shared/errorReasons.js';
+import { getRevocationReason, REVOCATION_REASONS } from '../../shared/revocation.js';
 import { readDocuments } from '../documents.js';
 import { getCollections } from '../references.js';
 import { Refusal } from './refusals.js';
@@ -27,24 +28,16 @@ async function authenticate({ firestore }, auth) {
     firestore,
     getCollections(firestore).accounts.doc(auth.uid)
   );
-  if (account?.disabled)
-    throw new Refusal(ErrorReason.ACCOUNT_DISABLED, 'The account is disabled.');
-
-  const authTime = auth.token.auth_time;
-  if (!account || authTime < account.tokensValidAfter.seconds) {
-    throw new Refusal(ErrorReason.SIGN_IN_REQUIRED, 'The ID token has been revoked.');
-  }
-  return { ...account, id: auth.uid, authTime };
+  const reason = getRevocationReason(account, auth.token);
+  if (reason) throw new Refusal(reason, 'The ID token has been revoked.');
+  return { ...account, id: auth.uid, authTime: auth.token.auth_time };
 }
 
 async function authenticateIfPossible(services, auth) {
   try {
     return await authenticate(services, auth);
   } catch (error) {
-    const reason = error.details?.reason;
-    if (reason === ErrorReason.SIGN_IN_REQUIRED || reason === ErrorReason.ACCOUNT_DISABLED) {
-      return null;
-    }
+    if (REVOCATION_REASONS.includes(error.details?.reason)) return null;
     throw error;
   }
 }

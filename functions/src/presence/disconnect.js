@@ -42,3 +42,15 @@ export async function disconnectParticipant(transaction, refs, presence, extraFi
   transaction.delete(refs.heartbeats.doc(accountId));
   transaction.delete(refs.feeds.doc(accountId));
 }
+
+/** Disconnects the participant, ends their session and read access, and gives up their lead. */
+export async function removeParticipant(transaction, refs, presence) {
+  const { accountId, classRole } = presence.participant;
+  const isLead = presence.classroom.leadTeacherId === accountId;
+  await disconnectParticipant(transaction, refs, presence, {
+    sessionId: null,
+    authTime: null,
+    classRole: isLead ? 'observer' : classRole,
+  });
+  if (isLead) transaction.update(refs.classroom, { leadTeacherId: null });
+}

@@ -2,7 +2,7 @@ import { sessionSchema } from '../calls/schemas.js';
 import { isCurrentSession } from '../classrooms/access.js';
 import { destroyCutSessions } from '../media/mediaSessions.js';
 import { getClassroomRefs } from '../references.js';
-import { disconnectParticipant, readPresence } from './disconnect.js';
+import { readPresence, removeParticipant } from './disconnect.js';
 
 export const leaveClassroom = {
   schema: sessionSchema,
@@ -14,13 +14,7 @@ export const leaveClassroom = {
       const presence = await readPresence(transaction, refs, caller.id);
       if (!isCurrentSession(presence.participant, sessionId, caller)) return false;
 
-      const isLead = presence.classroom.leadTeacherId === caller.id;
-      await disconnectParticipant(transaction, refs, presence, {
-        sessionId: null,
-        authTime: null,
-        classRole: isLead ? 'observer' : presence.participant.classRole,
-      });
-      if (isLead) transaction.update(refs.classroom, { leadTeacherId: null });
+      await removeParticipant(transaction, refs, presence);
       return presence.feed !== undefined;
     });
 

@@ -1,9 +1,17 @@
+import { destroyRetiredMediaRooms } from '../accounts/removeFromClassrooms.js';
+import { sweepRevocations } from '../accounts/revocations.js';
 import { runForEach } from '../concurrency.js';
 import { resumeLessonCleanups } from '../lessons/lessonCleanup.js';
 import { sweepMediaSessions } from '../media/mediaSessions.js';
 import { restartPresenceChecks } from '../presence/presenceChecks.js';
 
-const SWEEP_STEPS = [restartPresenceChecks, resumeLessonCleanups, sweepMediaSessions];
+const SWEEP_STEPS = [
+  destroyRetiredMediaRooms,
+  sweepRevocations,
+  restartPresenceChecks,
+  resumeLessonCleanups,
+  sweepMediaSessions,
+];
 
 /** Runs once a minute, and completes whatever a lost task or a failed call left unfinished. */
 export function runSweep(services) {

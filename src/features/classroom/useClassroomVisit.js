@@ -2,6 +2,7 @@ import { createClassroomSession } from '@chalkbell/client/classroom/createClassr
 import { ConnectionState } from '@chalkbell/client/classroom/connection/connectionMachine';
 import { watchStore } from '@chalkbell/client/classroom/watchStore';
 import { ErrorReason } from '@chalkbell/functions/shared/errorReasons';
+import { REVOCATION_REASONS } from '@chalkbell/functions/shared/revocation';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import pTimeout from 'p-timeout';
@@ -15,11 +16,9 @@ import { useDeviceState } from './useDeviceState';
 
 const LEAVE_TIMEOUT_MS = 3_000;
 
-const SIGN_OUT_REASONS = [ErrorReason.ACCOUNT_DISABLED, ErrorReason.SIGN_IN_REQUIRED];
-
 // Joining again cannot help after these, so the user returns to Scan.
 const FINAL_JOIN_REASONS = [
-  ...SIGN_OUT_REASONS,
+  ...REVOCATION_REASONS,
   ErrorReason.BROADCAST_CLASSROOM,
   ErrorReason.CLASSROOM_ENDED,
   ErrorReason.CLASSROOM_NOT_FOUND,
@@ -52,7 +51,7 @@ export function useClassroomVisit({ summary, classRole, shouldReplaceLead }) {
   useDeviceState(session);
 
   function returnToScan(reason) {
-    if (SIGN_OUT_REASONS.includes(reason)) signOut();
+    if (REVOCATION_REASONS.includes(reason)) signOut();
     navigation.popTo('Scan', { notice: reason ? createNotice(reason) : undefined });
   }
 
