@@ -130,6 +130,39 @@ service cloud.firestore {
         allow read: if isParticipant();
       }
 
+      match /inspectionPhotos/{uid} {
+
+        function leadsLessonOf(photo, classroom) {
+          return classroom.leadTeacherId == request.auth.uid
+            && photo.lessonId == classroom.lessonId;
+        }
+
+        function canBePhotographed(participant, classroom) {
+          return participant.classRole == 'student'
+            && isConnectedToLiveLesson(participant, classroom)
+            && classroom.inspectionOn;
+        }
+
+        // fileKey is getPhotoKey's, so a record cannot point at another student's photo.
+        function isValidPhoto(photo, lessonId) {
+          return photo.keys().hasOnly([
+              'classroomId', 'lessonId', 'participantId', 'fileKey', 'takenAt', 'writeDeadline'
+            ])
+            && photo.classroomId == roomId
+            && photo.lessonId == lessonId
+            && photo.participantId == uid
+            && photo.fileKey == 'classrooms/' + roomId + '/photos/' + lessonId + '/' + uid + '.jpg'
+            && photo.takenAt == request.time;
+        }
+
+        allow read: if isParticipant() && leadsLessonOf(resource.data, getClassroom());
+        allow create, update: if isCaller(uid)
+          && isParticipant()
+          && canBePhotographed(getCallerParticipant(), getClassroom())
+          && isValidPhoto(request.resource.data, getClassroom().lessonId)
+          && isBeforeWriteDeadline();
+      }
+
       match /messages/{messageId} {
 
         function isInCallerLesson(message) {

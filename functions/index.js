@@ -9,6 +9,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { onTaskDispatched } from 'firebase-functions/tasks';
 
 import { createFunctions } from './src/createFunctions.js';
+import { createS3FileStoreFromSettings, S3_SECRETS } from './src/files/index.js';
 import { createJanusMediaServerFromSettings, JANUS_SECRETS } from './src/janus/index.js';
 import { requireSettings } from './src/settings.js';
 import { runSweep } from './src/tasks/sweep.js';
@@ -20,7 +21,7 @@ const region = defineString('FUNCTIONS_REGION', {
 });
 
 // 512 MiB leaves room for concurrent scrypt hashes of 16 MiB each.
-setGlobalOptions({ region, secrets: JANUS_SECRETS, memory: '512MiB' });
+setGlobalOptions({ region, secrets: [...JANUS_SECRETS, ...S3_SECRETS], memory: '512MiB' });
 
 // Params have no values while the CLI loads this module to deploy it, only in a running instance.
 onInit(() => requireSettings(declaredParams));
@@ -33,6 +34,7 @@ const services = {
     getFunctions(app).taskQueue(`locations/${region.value()}/functions/runTask`)
   ),
   mediaServer: createJanusMediaServerFromSettings(),
+  fileStore: createS3FileStoreFromSettings(),
 };
 
 export const {
@@ -40,6 +42,8 @@ export const {
   confirmPasswordsSaved,
   createAccounts,
   deleteAccounts,
+  createDownloadUrls,
+  createUploadUrl,
   endClassroom,
   finishLesson,
   getClassroomSummary,
@@ -50,6 +54,9 @@ export const {
   resetPasswords,
   schoolSignIn,
   setAccountsDisabled,
+  removeFile,
+  schoolSignIn,
+  setInspection,
   setParticipantStage,
   unpublishFeed,
   updateAccount,

@@ -2,6 +2,7 @@ import { handleTask } from '@chalkbell/functions/src/tasks/tasks';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { createDevFileStore } from '../fileStore/diskFileStore.js';
 import { getAdminApp } from './adminApp.js';
 import { createFakeMediaServer } from './fakeMediaServer.js';
 import { createTimerScheduler } from './timerScheduler.js';
@@ -32,6 +33,7 @@ export function createDevServices() {
     auth: getAuth(app),
     scheduler: createTimerScheduler(task => handleTask(services, task)),
     mediaServer: createMediaServer(firestore),
+    fileStore: createDevFileStore(),
   };
   return services;
 }

@@ -8,6 +8,7 @@ import { stripVTControlCharacters } from 'node:util';
 import { execa } from 'execa';
 
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../environment.js';
+import { startFileServer } from '../fileStore/fileServer.js';
 import { checkPortsAvailable, checkPrerequisites } from './checks.js';
 import { startMetadataGuard } from './metadataGuard.js';
 import { ROOT_DIRECTORY } from './paths.js';
@@ -79,16 +80,18 @@ function waitUntilReady(subprocess, logPath) {
 }
 
 /**
- * Starts the emulators in `names` on `host`, with `environment` added to the functions' own.
+ * Starts the file server and the emulators in `names` on `host`, with `environment` added to the
+ * functions' own. Devices reach the file server at `address`.
  * `lifecycle` comes from runCommandLine. Resolves to the variables that a client process needs,
  * the log's path, and a promise that resolves when the CLI exits.
  */
 export async function startEmulators(
   { signal, addCleanup },
-  { names = ALL_EMULATORS, host = LOOPBACK_HOST, environment = {} } = {}
+  { names = ALL_EMULATORS, host = LOOPBACK_HOST, address = host, environment = {} } = {}
 ) {
   await checkPrerequisites();
-  await checkPortsAvailable(Object.fromEntries(names.map(name => [name, PORTS[name]])), host);
+  const portEntries = [...names, 'files'].map(name => [name, PORTS[name]]);
+  await checkPortsAvailable(Object.fromEntries(portEntries), host);
 
   const runDirectory = await mkdtemp(path.join(os.tmpdir(), 'chalkbell-'));
   const logPath = path.join(runDirectory, 'emulators.log');
@@ -99,6 +102,9 @@ export async function startEmulators(
 
   const metadataGuard = await startMetadataGuard();
   addCleanup(metadataGuard.stop);
+  const fileServer = await startFileServer({ host, address, port: PORTS.files });
+  addCleanup(fileServer.stop);
+  const sharedEnvironment = { ...metadataGuard.environment, ...fileServer.environment };
 
   const configPath = await prepareConfig(host);
   const subprocess = execa(
@@ -108,7 +114,7 @@ export async function startEmulators(
       cwd: runDirectory,
       env: {
         ...CLI_ENVIRONMENT,
-        ...metadataGuard.environment,
+        ...sharedEnvironment,
         ...environment,
         // Keeps the hub's locator file apart from other runs, and the developer's login out.
         TMPDIR: runDirectory,
@@ -132,7 +138,7 @@ export async function startEmulators(
   await waitUntilReady(subprocess, logPath);
   signal.throwIfAborted();
   return {
-    clientEnvironment: { ...CLIENT_ENVIRONMENT, ...metadataGuard.environment },
+    clientEnvironment: { ...CLIENT_ENVIRONMENT, ...sharedEnvironment },
     logPath,
     exitPromise: subprocess,
   };

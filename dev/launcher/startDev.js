@@ -64,6 +64,7 @@ await runCommandLine(async lifecycle => {
   printLine('Starting the Firebase emulators…');
   const emulators = await startEmulators(lifecycle, {
     host: options.host,
+    address: options.address,
     environment: mediaEnvironment,
   });
   // The seed and the sweep run in this process.

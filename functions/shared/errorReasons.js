@@ -9,6 +9,8 @@ export const ErrorReason = Object.freeze({
   CLASSROOM_ENDED: 'classroom-ended',
   CLASSROOM_FULL: 'classroom-full',
   CLASSROOM_NOT_FOUND: 'classroom-not-found',
+  FILE_ACCESS_DENIED: 'file-access-denied',
+  INSPECTION_OFF: 'inspection-off',
   INVALID_INPUT: 'invalid-input',
   INVALID_OFFER: 'invalid-offer',
   LEAD_REQUIRED: 'lead-required',
@@ -35,7 +37,9 @@ export const ErrorReason = Object.freeze({
 
   // Raised by the client only.
   CAPTURE_FAILED: 'capture-failed',
+  FILE_UNAVAILABLE: 'file-unavailable',
   NETWORK_UNAVAILABLE: 'network-unavailable',
+  TRANSFER_CANCELLED: 'transfer-cancelled',
   UNKNOWN: 'unknown',
   WRITE_REFUSED: 'write-refused',
 });

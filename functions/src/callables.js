@@ -3,6 +3,8 @@ export { schoolSignIn } from './accounts/schoolSignIn.js';
 export { endClassroom } from './classrooms/endClassroom.js';
 export { getClassroomSummary } from './classrooms/getClassroomSummary.js';
 export { updateClassroomSettings } from './classrooms/updateClassroomSettings.js';
+export { createDownloadUrls, createUploadUrl, removeFile } from './files/fileCallables.js';
+export { setInspection } from './inspection/setInspection.js';
 export { finishLesson } from './lessons/finishLesson.js';
 export { mediaToken } from './media/mediaToken.js';
 export { publishFeed } from './media/publishFeed.js';

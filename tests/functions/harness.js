@@ -8,6 +8,7 @@ import { deleteApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 
+import { createDevFileStore } from '../../dev/fileStore/diskFileStore.js';
 import { getAdminApp } from '../../dev/functions/adminApp.js';
 import { createFakeMediaServer } from '../../dev/functions/fakeMediaServer.js';
 import { createTestSchool } from '../support/testSchool.js';
@@ -72,6 +73,7 @@ export function createServer() {
     auth: getAuth(app),
     scheduler: { schedule: async task => tasks.push(task) },
     mediaServer: createFakeMediaServer(firestore),
+    fileStore: createDevFileStore(),
   };
 
   return {

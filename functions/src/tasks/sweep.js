@@ -1,6 +1,7 @@
 import { destroyRetiredMediaRooms } from '../accounts/removeFromClassrooms.js';
 import { sweepRevocations } from '../accounts/revocations.js';
 import { runForEach } from '../concurrency.js';
+import { resumePhotoCleanups } from '../inspection/photoCleanup.js';
 import { resumeLessonCleanups } from '../lessons/lessonCleanup.js';
 import { sweepMediaSessions } from '../media/mediaSessions.js';
 import { restartPresenceChecks } from '../presence/presenceChecks.js';
@@ -10,6 +11,9 @@ const SWEEP_STEPS = [
   sweepRevocations,
   restartPresenceChecks,
   resumeLessonCleanups,
+  restartPresenceChecks,
+  resumeLessonCleanups,
+  resumePhotoCleanups,
   sweepMediaSessions,
 ];
 
