@@ -70,12 +70,18 @@ module.exports = [
     ['src/components/**'],
     [SERVER_IMPORTS, FIREBASE_IMPORTS, SCREEN_IMPORTS, FEATURE_IMPORTS]
   ),
+  restrictImports(['website/**'], [SERVER_IMPORTS]),
+  restrictImports(['website/src/**'], [SERVER_IMPORTS, FIREBASE_IMPORTS]),
+  restrictImports(
+    ['website/src/components/**'],
+    [SERVER_IMPORTS, FIREBASE_IMPORTS, FEATURE_IMPORTS]
+  ),
   restrictImports(['client/**'], [SERVER_IMPORTS, REACT_IMPORTS]),
   restrictImports(['scripts/**'], []),
   restrictImports(['functions/**'], [CLIENT_IMPORTS]),
   restrictImports(['functions/shared/**'], [PACKAGE_IMPORTS]),
   {
-    files: ['src/**'],
+    files: ['src/**', 'website/src/**'],
     ignores: ['src/theme/**', ...TEST_FILES],
     rules: {
       'no-restricted-syntax': [

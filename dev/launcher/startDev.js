@@ -6,6 +6,7 @@ import { createDevServices } from '../functions/services.js';
 import { runSweep } from '../functions/sweep.js';
 import { checkJanusInstalled, startJanus } from '../janus/startJanus.js';
 import { seedSchool } from '../seed/seedSchool.js';
+import { startWebsite } from '../website/server.js';
 import { checkPortsAvailable } from './checks.js';
 import { startEmulators } from './emulators.js';
 import { startExpo } from './expo.js';
@@ -58,7 +59,7 @@ function startSweepTimer({ addCleanup }, services) {
 
 await runCommandLine(async lifecycle => {
   const options = parseOptions();
-  await checkPortsAvailable({ expo: PORTS.expo }, options.host);
+  await checkPortsAvailable({ expo: PORTS.expo, website: PORTS.website }, options.host);
   const mediaEnvironment = await startMediaServer(lifecycle, options);
 
   printLine('Starting the Firebase emulators…');
@@ -73,7 +74,11 @@ await runCommandLine(async lifecycle => {
   await seedSchool(services);
   startSweepTimer(lifecycle, services);
 
-  const [expo] = await Promise.all([startExpo(lifecycle, options), warmFunctions()]);
+  const [expo] = await Promise.all([
+    startExpo(lifecycle, options),
+    startWebsite(lifecycle, options),
+    warmFunctions(),
+  ]);
   printLine(await formatSummary({ ...options, logPath: emulators.logPath }));
 
   const stoppedServerName = await Promise.race([

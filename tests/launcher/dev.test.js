@@ -10,6 +10,7 @@ import { firestore } from '../support/index.js';
 import { runScript, waitForOutput } from './support.js';
 
 const EXPO_URL = `http://${LOOPBACK_HOST}:${PORTS.expo}`;
+const WEBSITE_URL = `http://${LOOPBACK_HOST}:${PORTS.website}`;
 
 // The tests share one launcher and run in order. The last one stops it.
 let launcher;
@@ -32,11 +33,12 @@ async function countConnectedParticipants() {
   return snapshot.size;
 }
 
-test('prints every login and room code, and the address', () => {
+test('prints every login and room code, and the addresses', () => {
   const expectedTexts = [
     ...ACCOUNTS.map(({ loginId }) => loginId),
     ...CLASSROOMS.map(({ roomId }) => formatRoomCode(roomId)),
     EXPO_URL,
+    WEBSITE_URL,
   ];
 
   assert.deepEqual(
@@ -52,6 +54,12 @@ test('serves the dev entry to a browser', async () => {
   const bundle = await (await fetch(new URL(bundlePath, EXPO_URL))).text();
 
   assert.ok(bundle.includes('function createEmulatorBackend'), bundle.slice(0, 1_000));
+});
+
+test('serves the dev entry of the website', async () => {
+  const entry = await (await fetch(`${WEBSITE_URL}/main.js`)).text();
+
+  assert.ok(entry.includes('createEmulatorBackend'), entry.slice(0, 1_000));
 });
 
 test('gives Expo Go the host of the emulators', async () => {

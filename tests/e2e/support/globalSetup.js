@@ -9,6 +9,7 @@ import serveDirectory from 'serve-handler';
 import { LOOPBACK_HOST } from '../../../dev/environment.js';
 import { exportWebBuild } from '../../../dev/launcher/expo.js';
 import { warmFunctions } from '../../../dev/launcher/warmFunctions.js';
+import { buildWebsite } from '../../../dev/website/server.js';
 
 async function serveSinglePageApp(directory) {
   const options = { public: directory, rewrites: [{ source: '**', destination: '/index.html' }] };
@@ -17,6 +18,19 @@ async function serveSinglePageApp(directory) {
   );
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
   return server;
+}
+
+/** Builds and serves the website's dev entry, and names it in CHALKBELL_WEBSITE_URL. */
+async function setUpWebsite() {
+  const buildDirectory = await mkdtemp(path.join(os.tmpdir(), 'chalkbell-website-'));
+  await buildWebsite(buildDirectory);
+  const server = await serveSinglePageApp(buildDirectory);
+  process.env.CHALKBELL_WEBSITE_URL = `http://${LOOPBACK_HOST}:${server.address().port}`;
+
+  return async () => {
+    server.close();
+    await rm(buildDirectory, { recursive: true });
+  };
 }
 
 /** Serves the export in CHALKBELL_WEB_BUILD, or a new one, and names it in CHALKBELL_APP_URL. */
@@ -30,9 +44,10 @@ export default async function setUpApp() {
 
   const server = await serveSinglePageApp(buildDirectory);
   process.env.CHALKBELL_APP_URL = `http://${LOOPBACK_HOST}:${server.address().port}`;
-  await warmFunctions();
+  const [tearDownWebsite] = await Promise.all([setUpWebsite(), warmFunctions()]);
 
   return async () => {
+    await tearDownWebsite();
     server.close();
     if (!existingDirectory) await rm(buildDirectory, { recursive: true });
   };
