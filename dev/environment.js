@@ -5,5 +5,11 @@ export const FUNCTIONS_REGION = 'us-central1';
 export const LOOPBACK_HOST = '127.0.0.1';
 
 // firebase.dev.json repeats the emulators' ports.
-export const PORTS = { auth: 9099, firestore: 8080, functions: 5001, files: 9198, expo: 8081 };
-export const PORTS = { auth: 9099, firestore: 8080, functions: 5001, expo: 8081, website: 5173 };
+export const PORTS = {
+  auth: 9099,
+  firestore: 8080,
+  functions: 5001,
+  files: 9198,
+  expo: 8081,
+  website: 5173,
+};

@@ -8,13 +8,11 @@ import { restartPresenceChecks } from '../presence/presenceChecks.js';
 
 const SWEEP_STEPS = [
   destroyRetiredMediaRooms,
-  sweepRevocations,
-  restartPresenceChecks,
-  resumeLessonCleanups,
   restartPresenceChecks,
   resumeLessonCleanups,
   resumePhotoCleanups,
   sweepMediaSessions,
+  sweepRevocations,
 ];
 
 /** Runs once a minute, and completes whatever a lost task or a failed call left unfinished. */
