@@ -7,8 +7,6 @@ import { DEV_DIRECTORY } from '../launcher/paths.js';
 
 const VITE_OPTIONS = {
   root: path.join(DEV_DIRECTORY, 'website'),
-  // Node would load src/theme/tokens.js as CommonJS, since the root package has no "type".
-  configLoader: 'runner',
   logLevel: 'warn',
 };
 

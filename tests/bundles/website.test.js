@@ -18,7 +18,6 @@ async function buildProduction(settings) {
   Object.assign(process.env, settings);
   const { output } = await build({
     root: path.join(ROOT_DIRECTORY, 'website'),
-    configLoader: 'runner',
     logLevel: 'silent',
     build: { write: false },
   });

@@ -1,15 +1,8 @@
-import {
-  borderWidths,
-  breakpoints,
-  colors,
-  durations,
-  radii,
-  shadows,
-  sizes,
-  spacing,
-  typography,
-} from '../../src/theme/tokens.js';
+import { fileURLToPath } from 'node:url';
 
+import { runnerImport } from 'vite';
+
+const TOKENS_PATH = fileURLToPath(new URL('../../src/theme/tokens.js', import.meta.url));
 const STYLESHEET_PATTERN = /\/website\/src\/styles\.css(\?|$)/;
 const ROOT_FONT_SIZE = 16;
 
@@ -34,8 +27,9 @@ function declareTextStyle([name, { fontSize, lineHeight, fontWeight, letterSpaci
   ];
 }
 
-function createTheme() {
-  const { medium, expanded } = breakpoints;
+function createTheme(tokens) {
+  const { borderWidths, colors, durations, radii, shadows, sizes, spacing, typography } = tokens;
+  const { medium, expanded } = tokens.breakpoints;
   const declarations = [
     // Removes Tailwind's own values, so that only a token can be used.
     ...['color', 'text', 'radius', 'shadow', 'breakpoint'].map(name => `--${name}-*: initial;`),
@@ -59,7 +53,12 @@ export function createDesignTokensPlugin() {
     enforce: 'pre',
     transform: {
       filter: { id: STYLESHEET_PATTERN },
-      handler: stylesheet => ({ code: `${stylesheet}\n${createTheme()}`, map: null }),
+      async handler(stylesheet) {
+        // Node would take tokens.js for CommonJS, since the app's package has no "type".
+        const { module: tokens } = await runnerImport(TOKENS_PATH);
+        this.addWatchFile(TOKENS_PATH);
+        return { code: `${stylesheet}\n${createTheme(tokens)}`, map: null };
+      },
     },
   };
 }

@@ -1,24 +1,26 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { FieldValue } from 'firebase-admin/firestore';
-import { z } from 'zod';
 
+import { INSPECTION_INTERVAL_SEC } from '../../shared/classrooms.js';
 import { ROOM_ID_LENGTH } from '../../shared/roomCode.js';
 import { parseInput, roomIdSchema } from '../calls/schemas.js';
 import { getClassroomRefs } from '../references.js';
+import { detailsSchema } from './schemas.js';
 
 const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-const DEFAULT_INSPECTION_INTERVAL_SEC = 120;
 
-function generateRoomId() {
-  const pickCharacter = () => CROCKFORD_ALPHABET[randomInt(CROCKFORD_ALPHABET.length)];
-  return Array.from({ length: ROOM_ID_LENGTH }, pickCharacter).join('');
+/** `bytes` must be uniformly distributed. 256 is a multiple of 32, so the result is too. */
+export function encodeRoomId(bytes) {
+  const encodeByte = byte => CROCKFORD_ALPHABET[byte % CROCKFORD_ALPHABET.length];
+  return Array.from(bytes.subarray(0, ROOM_ID_LENGTH), encodeByte).join('');
 }
 
-const classroomSchema = z.object({
-  roomId: roomIdSchema.default(generateRoomId),
-  title: z.string().trim().min(1).max(200),
-  mode: z.enum(['interactive', 'broadcast']),
+const classroomSchema = detailsSchema.extend({
+  roomId: roomIdSchema.default(() => encodeRoomId(randomBytes(ROOM_ID_LENGTH))),
+  inspectionIntervalSec: detailsSchema.shape.inspectionIntervalSec.default(
+    INSPECTION_INTERVAL_SEC.default
+  ),
 });
 
 /**
@@ -26,10 +28,9 @@ const classroomSchema = z.object({
  * Rejects, and overwrites nothing, if the `roomId` is in use.
  */
 export async function createClassroom({ firestore }, owner, fields) {
-  const { roomId, title, mode } = parseInput(classroomSchema, fields);
+  const { roomId, ...details } = parseInput(classroomSchema, fields);
   const classroom = {
-    title,
-    mode,
+    ...details,
     schoolId: owner.schoolId,
     ownerTeacherId: owner.id,
     ownerName: owner.displayName,
@@ -38,7 +39,6 @@ export async function createClassroom({ firestore }, owner, fields) {
     handsAllowed: true,
     chatAllowed: true,
     inspectionOn: false,
-    inspectionIntervalSec: DEFAULT_INSPECTION_INTERVAL_SEC,
     lessonId: randomUUID(),
     startedAt: null,
   };
