@@ -80,7 +80,7 @@ async function joinStudents(sessions, { count, roomId, signal }) {
   const joinStudent = async displayName => {
     if (signal.aborted) return;
     const backend = await signInNewStudent(services, { displayName, passwordHash });
-    sessions.push(await joinSimulatedSession(backend, { roomId, classRole: 'student' }));
+    sessions.push(await joinSimulatedSession(backend, roomId));
   };
   await pMap(displayNames, joinStudent, { concurrency: CALL_CONCURRENCY });
 }

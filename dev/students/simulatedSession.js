@@ -5,10 +5,10 @@ import { createClassroomSession } from '@chalkbell/client/classroom/createClassr
 import { createFakeLiveMedia } from '../liveMedia/createFakeLiveMedia.js';
 
 /**
- * Joins a classroom as the account that is signed in to `backend`, with the app's own session and
+ * Joins a classroom as the student who is signed in to `backend`, with the app's own session and
  * the fake LiveMedia. It publishes whenever it is brought on stage.
  */
-export async function joinSimulatedSession(backend, { roomId, classRole }) {
+export async function joinSimulatedSession(backend, roomId) {
   const session = createClassroomSession({
     backend,
     createLiveMedia: createFakeLiveMedia,
@@ -16,6 +16,6 @@ export async function joinSimulatedSession(backend, { roomId, classRole }) {
     sessionId: randomUUID(),
   });
   session.setPermissions({ hasMicrophoneAccess: true, hasCameraAccess: true });
-  await session.join({ classRole, shouldReplaceLead: false });
+  await session.join({ classRole: 'student' });
   return session;
 }

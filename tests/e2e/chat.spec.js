@@ -1,9 +1,10 @@
 import { MESSAGE_PAGE_SIZE } from '@chalkbell/functions/shared/limits';
 
+import { storeMessages } from '../support/storeMessages.js';
 import { expect, test } from './support/fixtures.js';
-import { swipeDown } from './support/gestures.js';
+import { dragDown } from './support/gestures.js';
 import { getButton, getMessageInput } from './support/locators.js';
-import { addMessageHistory, sendMessage, sendMessageThroughApi } from './support/messages.js';
+import { sendMessage, sendMessageThroughApi } from './support/messages.js';
 
 test('acceptance check 6: blocked chat disables the input and rejects a forced send', async ({
   joinInBrowser,
@@ -14,8 +15,7 @@ test('acceptance check 6: blocked chat disables the input and rejects a forced s
   const lead = await joinInBrowser(teacher);
   const { page } = await joinInBrowser(student);
   const chatSwitch = lead.page.getByRole('switch', { name: 'Chat' });
-  const forceSend = () =>
-    sendMessageThroughApi(page, { classroom, sender: student, text: 'Hello' });
+  const forceSend = () => sendMessageThroughApi(page, { classroom, student, text: 'Hello' });
 
   await chatSwitch.tap();
 
@@ -66,17 +66,14 @@ test.describe('with more than two pages of messages', () => {
   /** Drags the list, as far as it takes, until the message is on screen. */
   function scrollBackTo(number) {
     return expect(async () => {
-      await swipeDown(page.getByTestId('message-list'));
+      await dragDown(page.getByTestId('message-list'));
       await expect(getMessage(number)).toBeInViewport({ timeout: 500 });
     }).toPass({ intervals: [0], timeout: 60_000 });
   }
 
   test.beforeEach(async ({ joinInBrowser, joinInNode, classroom, teacher, student }) => {
-    const entries = Array.from({ length: MESSAGE_COUNT }, (_, index) => [
-      teacher,
-      `Message ${index + 1}`,
-    ]);
-    await addMessageHistory(classroom, entries);
+    const texts = Array.from({ length: MESSAGE_COUNT }, (_, index) => `Message ${index + 1}`);
+    await storeMessages(classroom, teacher, texts);
     leadSession = await joinInNode(teacher);
     ({ page } = await joinInBrowser(student));
   });

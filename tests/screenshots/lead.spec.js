@@ -1,10 +1,29 @@
+import { leaveClassroom } from '../e2e/support/joining.js';
 import { getButton, getDialog, getRemoteVideo } from '../e2e/support/locators.js';
 import { VIEWPORTS } from '../e2e/support/viewports.js';
 import { expect, test } from './support/fixtures.js';
 import { populateClassroom } from './support/populateClassroom.js';
+import { readVideoPixels } from './support/readVideoPixels.js';
 
-test('a full class', async ({ school, classroom, teacher, joinInBrowser, joinInNode, capture }) => {
-  const { page } = await joinInBrowser(teacher);
+/** Joins as the lead, whose camera then shows the picture that students get of them. */
+async function joinAsLead({ joinInBrowser, teacher, student }, deviceOptions) {
+  const lead = await joinInBrowser(teacher, deviceOptions);
+  const { page } = await joinInBrowser(student);
+  await lead.camera.showPicture(await readVideoPixels(getRemoteVideo(page, teacher)));
+  await leaveClassroom(page);
+  return lead;
+}
+
+test('a full class', async ({
+  school,
+  classroom,
+  teacher,
+  student,
+  joinInBrowser,
+  joinInNode,
+  capture,
+}) => {
+  const { page } = await joinAsLead({ joinInBrowser, teacher, student });
   await expect(page.getByText('No students yet')).toBeVisible();
   await capture(page, 'empty-class');
 
@@ -31,8 +50,11 @@ test('a full class', async ({ school, classroom, teacher, joinInBrowser, joinInN
   await capture(page, 'muted-camera-off-chat-blocked');
 });
 
-test('dialogs', async ({ teacher, joinInBrowser, capture }) => {
-  const { page } = await joinInBrowser(teacher, { viewport: VIEWPORTS.phone });
+test('dialogs', async ({ teacher, student, joinInBrowser, capture }) => {
+  const { page } = await joinAsLead(
+    { joinInBrowser, teacher, student },
+    { viewport: VIEWPORTS.phone }
+  );
   await getButton(page, 'More').tap();
   await expect(getDialog(page, 'More')).toBeVisible();
   await capture(page, 'more', {
@@ -51,8 +73,11 @@ test('dialogs', async ({ teacher, joinInBrowser, capture }) => {
   await capture(page, 'leave');
 });
 
-test('microphone denied', async ({ teacher, joinInBrowser, capture }) => {
-  const { page } = await joinInBrowser(teacher, { permissions: ['camera'] });
+test('microphone denied', async ({ teacher, student, joinInBrowser, capture }) => {
+  const { page } = await joinAsLead(
+    { joinInBrowser, teacher, student },
+    { permissions: ['camera'] }
+  );
   await expect(page.getByText('Microphone access is off')).toBeVisible();
   await capture(page, 'microphone-denied');
 });

@@ -10,9 +10,11 @@ import { sendMessage } from '../e2e/support/messages.js';
 import { holdStageNotice } from '../e2e/support/stageNotice.js';
 import { expect, test } from './support/fixtures.js';
 import { populateClassroom } from './support/populateClassroom.js';
+import { readVideoPixels } from './support/readVideoPixels.js';
 
 test.describe('in a full class', () => {
   let page;
+  let camera;
   let leadSession;
 
   test.beforeEach(async ({ school, classroom, teacher, student, joinInBrowser, joinInNode }) => {
@@ -26,9 +28,10 @@ test.describe('in a full class', () => {
     await leadSession.setParticipantStage(mateo.account.id, 'video');
     await leadSession.setParticipantStage(priya.account.id, 'voice');
     await leadSession.setParticipantStage(jonas.account.id, 'voice');
-    ({ page } = await joinInBrowser(student));
+    ({ page, camera } = await joinInBrowser(student));
     await sendMessage(page, 'So that’s why my window fogs up in the morning!');
     await expect(getRemoteVideo(page, mateo.account)).toBeVisible();
+    await camera.showPicture(await readVideoPixels(getRemoteVideo(page, mateo.account)));
     await expect(page.getByText('Sending…')).toBeHidden();
   });
 

@@ -2,8 +2,9 @@ import { writeFile } from 'node:fs/promises';
 
 import QRCode from 'qrcode';
 
-const FRAME_WIDTH = 640;
-const FRAME_HEIGHT = 480;
+export const FRAME_WIDTH = 640;
+export const FRAME_HEIGHT = 480;
+const PIXEL_COUNT = FRAME_WIDTH * FRAME_HEIGHT;
 const CODE_SIZE = 200;
 const QUIET_ZONE_MODULES = 4;
 const LUMA = { background: 80, light: 235, dark: 16 };
@@ -28,19 +29,45 @@ function drawQrCode(lumaPlane, text) {
   }
 }
 
-/** Returns a Y4M video of one 4:2:0 frame, which shows `qrText` as a QR code unless it is null. */
-function createVideo(qrText) {
-  const lumaPlane = Buffer.alloc(FRAME_WIDTH * FRAME_HEIGHT, LUMA.background);
-  if (qrText !== null) drawQrCode(lumaPlane, qrText);
-  const header = `YUV4MPEG2 W${FRAME_WIDTH} H${FRAME_HEIGHT} F5:1 Ip A1:1 C420jpeg\nFRAME\n`;
-  const chromaPlanes = Buffer.alloc(lumaPlane.length / 2, NEUTRAL_CHROMA);
-  return Buffer.concat([Buffer.from(header), lumaPlane, chromaPlanes]);
+/** A frame is its Y, Cb and Cr planes, the last two at half the width and height (4:2:0). */
+function createBlankFrame() {
+  return Buffer.alloc(PIXEL_COUNT * 1.5, NEUTRAL_CHROMA).fill(LUMA.background, 0, PIXEL_COUNT);
 }
 
-/** Creates the file that Chromium plays as its camera. */
+function createQrFrame(text) {
+  const frame = createBlankFrame();
+  drawQrCode(frame, text);
+  return frame;
+}
+
+/** Converts with the coefficients of BT.601. */
+function createPictureFrame(rgbaPixels) {
+  const frame = createBlankFrame();
+  for (let index = 0; index < PIXEL_COUNT; index++) {
+    const [red, green, blue] = rgbaPixels.subarray(index * 4, index * 4 + 3);
+    const row = Math.floor(index / FRAME_WIDTH);
+    const chromaIndex =
+      Math.floor(row / 2) * (FRAME_WIDTH / 2) + Math.floor((index % FRAME_WIDTH) / 2);
+    frame[index] = 16 + 0.257 * red + 0.504 * green + 0.098 * blue;
+    frame[PIXEL_COUNT + chromaIndex] = 128 - 0.148 * red - 0.291 * green + 0.439 * blue;
+    frame[PIXEL_COUNT * 1.25 + chromaIndex] = 128 + 0.439 * red - 0.368 * green - 0.071 * blue;
+  }
+  return frame;
+}
+
+/** Creates the Y4M video of one frame that Chromium plays as its camera. */
 export async function createCamera(videoPath) {
-  await writeFile(videoPath, createVideo(null));
+  const header = Buffer.from(
+    `YUV4MPEG2 W${FRAME_WIDTH} H${FRAME_HEIGHT} F5:1 Ip A1:1 C420jpeg\nFRAME\n`
+  );
+  const writeFrame = (frame, flag) => writeFile(videoPath, [header, frame], { flag });
+  await writeFrame(createBlankFrame(), 'w');
+
   // Chromium reads the open file for each frame, so it is overwritten without truncation.
-  const replaceFrame = qrText => writeFile(videoPath, createVideo(qrText), { flag: 'r+' });
-  return { showQrCode: replaceFrame, clear: () => replaceFrame(null) };
+  const replaceFrame = frame => writeFrame(frame, 'r+');
+  return {
+    showQrCode: text => replaceFrame(createQrFrame(text)),
+    showPicture: rgbaPixels => replaceFrame(createPictureFrame(rgbaPixels)),
+    clear: () => replaceFrame(createBlankFrame()),
+  };
 }

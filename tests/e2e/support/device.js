@@ -9,6 +9,11 @@ import { createCamera } from './camera.js';
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost', '[::1]'];
 
+// No other host resolves, so no request leaves the machine.
+const RESOLVER_RULES = 'MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost';
+// After a failed request, Firestore's transport tries this image. The SDK has no option against it.
+const FIRESTORE_PROBE_URL = 'https://www.google.com/images/cleardot.gif';
+
 export const CHROMIUM_ARGUMENTS = [
   '--use-fake-device-for-media-stream',
   '--autoplay-policy=no-user-gesture-required',
@@ -31,6 +36,7 @@ function isExternalUrl(url) {
 function recordViolations(page) {
   const violations = [];
   const checkUrl = url => {
+    if (url.startsWith(FIRESTORE_PROBE_URL)) return;
     if (isExternalUrl(new URL(url))) violations.push(`Request to ${url}`);
   };
   page.on('pageerror', error => violations.push(error.stack));
@@ -55,6 +61,7 @@ export async function launchDevice(
     args: [
       ...CHROMIUM_ARGUMENTS,
       `--use-file-for-fake-video-capture=${videoPath}`,
+      `--host-resolver-rules=${RESOLVER_RULES}`,
       ...chromiumArguments,
     ],
   });

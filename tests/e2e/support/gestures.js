@@ -1,4 +1,8 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 const STEP_COUNT = 10;
+// A finger that rests this long before it lifts has no velocity, so the list does not fling.
+const REST_DURATION_MS = 200;
 
 function interpolatePoint({ from, to }, progress) {
   return { x: from.x + (to.x - from.x) * progress, y: from.y + (to.y - from.y) * progress };
@@ -8,7 +12,7 @@ function interpolatePoint({ from, to }, progress) {
  * Moves one finger along each of `paths` at the same time. A path's `from` and `to` are fractions
  * of the element's box. Playwright's own touch API has only taps.
  */
-async function moveFingers(locator, paths) {
+async function moveFingers(locator, paths, { restDurationMs = 0 } = {}) {
   // A trial tap waits until the element is visible, stable and not covered.
   await locator.tap({ trial: true });
   const box = await locator.boundingBox();
@@ -26,6 +30,7 @@ async function moveFingers(locator, paths) {
   for (let step = 1; step <= STEP_COUNT; step++) {
     await dispatchTouch('touchMove', getTouchPoints(step / STEP_COUNT));
   }
+  await delay(restDurationMs);
   await dispatchTouch('touchEnd', []);
   await session.detach();
 }
@@ -50,6 +55,7 @@ export function swipeRight(locator) {
   return moveFingers(locator, [createHorizontalPath(0.15, 0.85)]);
 }
 
-export function swipeDown(locator) {
-  return moveFingers(locator, [{ from: { x: 0.5, y: 0.15 }, to: { x: 0.5, y: 0.85 } }]);
+export function dragDown(locator) {
+  const fingerPath = { from: { x: 0.5, y: 0.15 }, to: { x: 0.5, y: 0.85 } };
+  return moveFingers(locator, [fingerPath], { restDurationMs: REST_DURATION_MS });
 }

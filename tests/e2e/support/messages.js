@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { WRITE_LIFETIME_MS } from '@chalkbell/functions/shared/limits';
 
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../../dev/environment.js';
-import { firestore } from '../../support/index.js';
 import { getButton, getMessageInput } from './locators.js';
 
 const DOCUMENTS_PATH = `projects/${PROJECT_ID}/databases/(default)/documents`;
@@ -12,29 +11,6 @@ const COMMIT_URL = `http://${LOOPBACK_HOST}:${PORTS.firestore}/v1/${DOCUMENTS_PA
 export async function sendMessage(page, text) {
   await getMessageInput(page).fill(text);
   await getButton(page, 'Send').tap();
-}
-
-function getMessageFields({ roomId, lessonId }, sender, text) {
-  return {
-    classroomId: roomId,
-    lessonId,
-    senderId: sender.id,
-    senderName: sender.displayName,
-    senderRole: sender.role === 'teacher' ? 'lead' : 'student',
-    text,
-    deleted: false,
-  };
-}
-
-/** Stores earlier messages, given as `[sender, text]`, one a minute up to now. */
-export async function addMessageHistory(classroom, entries) {
-  const messages = firestore.collection(`classrooms/${classroom.roomId}/messages`);
-  const batch = firestore.batch();
-  entries.forEach(([sender, text], index) => {
-    const sentAt = new Date(Date.now() - (entries.length - index) * 60_000);
-    batch.create(messages.doc(), { ...getMessageFields(classroom, sender, text), sentAt });
-  });
-  await batch.commit();
 }
 
 function encodeValue(value) {
@@ -61,18 +37,23 @@ function readIdToken(page) {
  * Sends a message through Firestore's REST API and resolves to the HTTP status. It uses the page's
  * own ID token: the rules would refuse that of another sign-in whatever `chatAllowed` is.
  */
-export async function sendMessageThroughApi(page, { classroom, sender, text }) {
+export async function sendMessageThroughApi(page, { classroom, student, text }) {
   const classroomPath = `classrooms/${classroom.roomId}`;
   const messageId = randomUUID();
   const writeDeadline = new Date(Date.now() + WRITE_LIFETIME_MS);
+  const message = {
+    classroomId: classroom.roomId,
+    lessonId: classroom.lessonId,
+    senderId: student.id,
+    senderName: student.displayName,
+    senderRole: 'student',
+    text,
+    deleted: false,
+  };
   const writes = [
+    encodeWrite(`${classroomPath}/messages/${messageId}`, message, 'sentAt'),
     encodeWrite(
-      `${classroomPath}/messages/${messageId}`,
-      getMessageFields(classroom, sender, text),
-      'sentAt'
-    ),
-    encodeWrite(
-      `${classroomPath}/chatLimits/${sender.id}`,
+      `${classroomPath}/chatLimits/${student.id}`,
       { messageId, writeDeadline },
       'lastSentAt'
     ),

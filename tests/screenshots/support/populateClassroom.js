@@ -1,4 +1,4 @@
-import { addMessageHistory } from '../../e2e/support/messages.js';
+import { storeMessages } from '../../support/storeMessages.js';
 
 const STUDENT_NAMES = [
   'Mateo R.',
@@ -23,14 +23,15 @@ export async function populateClassroom({ school, classroom, teacher, joinInNode
   }
   const [, , jonas, theo, yuki, elsie, kofi, maximilian] = students;
 
-  await addMessageHistory(classroom, [
+  const conversation = [
     [kofi.account, 'I can hear you now.'],
     [elsie.account, 'Good morning, everyone! 👋'],
     [maximilian.account, 'Which page are we on?'],
     [teacher, 'Morning! Open your notebook to page 12.'],
     [theo.account, 'Is fog just a low cloud?'],
     [teacher, 'Exactly, Theo. Same droplets, lower down.'],
-  ]);
+  ];
+  for (const [sender, text] of conversation) await storeMessages(classroom, sender, [text]);
   for (const { session } of [theo, yuki, maximilian]) await session.raiseHand();
   jonas.session.setMuted(true);
   return students;
