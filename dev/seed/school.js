@@ -1,6 +1,7 @@
 // The development school. Plain data, so that the app's dev entry and the launcher can import it.
 
 export const SCHOOL_ID = 'riverside';
+export const SCHOOL_NAME = 'Riverside School';
 export const PASSWORD = 'chalkbell';
 
 const TEACHERS = [
@@ -9,12 +10,12 @@ const TEACHERS = [
 ];
 
 const STUDENTS = [
-  { loginId: 'amara.k', displayName: 'Amara K.', role: 'student' },
-  { loginId: 'mateo.r', displayName: 'Mateo R.', role: 'student' },
-  { loginId: 'priya.s', displayName: 'Priya S.', role: 'student' },
-  { loginId: 'jonas.w', displayName: 'Jonas W.', role: 'student' },
-  { loginId: 'mei.l', displayName: 'Mei L.', role: 'student' },
-  { loginId: 'zoe.o', displayName: 'Zoë O.', role: 'student' },
+  { loginId: 'amara.k', displayName: 'Amara K.', role: 'student', groups: ['7B'] },
+  { loginId: 'mateo.r', displayName: 'Mateo R.', role: 'student', groups: ['7B'] },
+  { loginId: 'priya.s', displayName: 'Priya S.', role: 'student', groups: ['7B'] },
+  { loginId: 'jonas.w', displayName: 'Jonas W.', role: 'student', groups: ['7A'] },
+  { loginId: 'mei.l', displayName: 'Mei L.', role: 'student', groups: ['7A'] },
+  { loginId: 'zoe.o', displayName: 'Zoë O.', role: 'student', groups: ['7A'] },
 ];
 
 const DISABLED_ACCOUNT = {
@@ -26,7 +27,7 @@ const DISABLED_ACCOUNT = {
 
 export const ACCOUNTS = [...TEACHERS, ...STUDENTS, DISABLED_ACCOUNT];
 
-// The first teacher owns them all.
+// The first teacher, who is the school's admin, owns them all.
 export const CLASSROOMS = [
   { roomId: 'K7M29QXD', title: 'Science 7B', mode: 'interactive', state: 'scheduled' },
   { roomId: 'B4TV8RWA', title: 'Morning Assembly', mode: 'broadcast', state: 'scheduled' },

@@ -7,35 +7,44 @@ import { ErrorReason } from '../../shared/errorReasons.js';
 import { Refusal } from '../calls/refusals.js';
 import { idSchema, parseInput } from '../calls/schemas.js';
 import { getCollections } from '../references.js';
-import { getCredentialRef, loginIdSchema } from './credentials.js';
+import { getCredentialRef } from './credentials.js';
+import { createProfileSchema } from './schemas.js';
 
-const accountSchema = z.object({
+const accountSchema = createProfileSchema({
   id: idSchema.default(() => randomUUID()),
   schoolId: idSchema,
-  loginId: loginIdSchema,
-  displayName: z.string().trim().min(1).max(100),
-  role: z.enum(['teacher', 'student']),
   disabled: z.boolean().default(false),
-  isSchoolAdmin: z.boolean().default(false),
+  unsavedPasswordBatchId: idSchema.nullable().default(null),
 });
+
+export function createLoginIdRefusal(loginId) {
+  return new Refusal(ErrorReason.LOGIN_ID_TAKEN, `loginId "${loginId}" is already in use.`);
+}
 
 /**
  * Creates an account and resolves to it with its `id`, which is random unless it is given.
  * `passwordHash` comes from hashPassword. The first sign-in creates the Authentication user.
+ * Writes that are already in `writeBatch` are committed with the account, or not at all.
  */
-export async function createAccount({ firestore }, { passwordHash, ...fields }) {
+export async function createAccount(
+  { firestore },
+  { passwordHash, batchId = null, ...fields },
+  writeBatch = firestore.batch()
+) {
   const { id, ...account } = parseInput(accountSchema, fields);
   const accountRef = getCollections(firestore).accounts.doc(id);
-  const credential = { accountId: id, passwordHash, deviceHashes: [] };
+  const credential = { accountId: id, passwordHash, batchId, deviceHashes: [] };
   try {
-    await firestore
-      .batch()
-      .create(accountRef, { ...account, tokensValidAfter: Timestamp.fromMillis(0) })
+    await writeBatch
+      .create(accountRef, {
+        ...account,
+        lastSignInAt: null,
+        tokensValidAfter: Timestamp.fromMillis(0),
+      })
       .create(getCredentialRef(firestore, account.loginId), credential)
       .commit();
   } catch (error) {
-    if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
-    throw new Refusal(ErrorReason.INVALID_INPUT, `loginId "${account.loginId}" is already in use.`);
+    throw error.code === GrpcStatus.ALREADY_EXISTS ? createLoginIdRefusal(account.loginId) : error;
   }
   return { ...account, id };
 }

@@ -33,3 +33,6 @@ export async function verifyPassword(password, passwordHash) {
   const key = await deriveKey(password, passwordHash);
   return timingSafeEqual(key, Buffer.from(passwordHash.key, 'base64'));
 }
+
+/** For a function that hashes many passwords a call: each concurrent call gets its own core. */
+export const HASHING_FUNCTION_OPTIONS = { concurrency: 1 };
