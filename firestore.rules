@@ -163,6 +163,103 @@ service cloud.firestore {
           && isBeforeWriteDeadline();
       }
 
+      function isLead() {
+        return isParticipant() && getClassroom().leadTeacherId == request.auth.uid;
+      }
+
+      function canReadActivity(activity) {
+        return isParticipant() && activity.lessonId == getCallerParticipant().lessonId;
+      }
+
+      function canReadResponse(response) {
+        return (isParticipant() && response.participantId == request.auth.uid) || isLead();
+      }
+
+      // closesAt decides, because the task that sets the state can be late.
+      function acceptsResponses(activity) {
+        return activity.state == 'open'
+          && request.time < activity.closesAt
+          && activity.lessonId == getClassroom().lessonId;
+      }
+
+      function namesResponder(response, responder) {
+        return response.participantId == request.auth.uid
+          && response.displayName == responder.displayName
+          && response.classRole == responder.classRole
+          && responder.classRole != 'lead';
+      }
+
+      function canRespond(activity, response) {
+        return canReadActivity(activity)
+          && acceptsResponses(activity)
+          && namesResponder(response, getCallerParticipant());
+      }
+
+      match /quizzes/{quizId} {
+
+        function getQuiz() {
+          return get(/databases/$(database)/documents/classrooms/$(roomId)/quizzes/$(quizId)).data;
+        }
+
+        function isValidAnswer(answer) {
+          return answer.keys().hasOnly([
+              'quizId', 'participantId', 'displayName', 'classRole', 'choiceIndex', 'answeredAt'
+            ])
+            && answer.quizId == quizId
+            && answer.choiceIndex is int
+            && answer.choiceIndex >= 0
+            && answer.choiceIndex < getQuiz().options.size()
+            && answer.answeredAt == request.time;
+        }
+
+        allow read: if canReadActivity(resource.data);
+
+        match /answerKey/current {
+          allow get: if isLead();
+        }
+
+        match /roster/final {
+          allow get: if isLead();
+        }
+
+        match /answers/{answerId} {
+          allow read: if canReadResponse(resource.data);
+          allow create: if canRespond(getQuiz(), request.resource.data)
+            && answerId == quizId + '_' + request.auth.uid
+            && isValidAnswer(request.resource.data);
+        }
+      }
+
+      match /checkins/{checkInId} {
+
+        function getCheckIn() {
+          return get(
+            /databases/$(database)/documents/classrooms/$(roomId)/checkins/$(checkInId)
+          ).data;
+        }
+
+        function isValidMark(mark) {
+          return mark.keys().hasOnly([
+              'checkInId', 'participantId', 'displayName', 'classRole', 'markedAt'
+            ])
+            && mark.checkInId == checkInId
+            && mark.markedAt == request.time;
+        }
+
+        allow read: if canReadActivity(resource.data);
+
+        match /roster/final {
+          allow get: if isLead();
+        }
+
+        match /marks/{uid} {
+          allow read: if canReadResponse(resource.data);
+          allow create: if isCaller(uid)
+            && canRespond(getCheckIn(), request.resource.data)
+            && isValidMark(request.resource.data);
+        }
+      }
+
       match /messages/{messageId} {
 
         function isInCallerLesson(message) {

@@ -39,6 +39,8 @@ const services = {
 
 export const {
   changePassword,
+  closeCheckIn,
+  closeQuiz,
   confirmPasswordsSaved,
   createAccounts,
   createDownloadUrls,
@@ -57,6 +59,8 @@ export const {
   setAccountsDisabled,
   setInspection,
   setParticipantStage,
+  startCheckIn,
+  startQuiz,
   unpublishFeed,
   updateAccount,
   updateClassroomSettings,

@@ -24,6 +24,9 @@ export function createClassroomStore({ accountId }) {
     // Null until the first page has loaded.
     rosterPage: null,
     messages: null,
+    // The lesson's latest activity of each kind. docs/activities.md lists their fields.
+    quiz: null,
+    checkIn: null,
 
     isRosterVisible: false,
     rosterPageCount: 1,

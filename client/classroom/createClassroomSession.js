@@ -1,3 +1,4 @@
+import { createActivities } from './activities/createActivities.js';
 import { createChatHistory } from './chat/chatHistory.js';
 import { createChatOutbox } from './chat/chatOutbox.js';
 import { startClassroomListeners } from './classroomListeners.js';
@@ -119,6 +120,7 @@ export function createClassroomSession({
     loadOlderMessages: chatHistory.loadOlderMessages,
     ...createChatOutbox(context),
     ...createRoster(context),
+    ...createActivities(context),
     ...createStageConsent(context),
     ...createDeviceControls(context),
     ...createLeadActions(context),

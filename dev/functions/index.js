@@ -4,6 +4,8 @@ import { createDevServices } from './services.js';
 
 export const {
   changePassword,
+  closeCheckIn,
+  closeQuiz,
   confirmPasswordsSaved,
   createAccounts,
   createDownloadUrls,
@@ -22,6 +24,8 @@ export const {
   setAccountsDisabled,
   setInspection,
   setParticipantStage,
+  startCheckIn,
+  startQuiz,
   unpublishFeed,
   updateAccount,
   updateClassroomSettings,

@@ -23,6 +23,7 @@ import {
 import { CLASSROOMS, PASSWORD, SCHOOL_ID } from '../seed/school.js';
 import { performRandomAction } from './behavior.js';
 import { getStudentName } from './names.js';
+import { respondToActivities } from './respondToActivities.js';
 import { joinSimulatedSession } from './simulatedSession.js';
 
 // The Functions emulator runs 4 calls at a time.
@@ -105,6 +106,7 @@ await runCommandLine(async ({ signal, addCleanup }) => {
   signal.throwIfAborted();
   printLine(`${count} simulated students are in ${title}. Press Ctrl-C to make them leave.`);
 
+  sessions.forEach(session => respondToActivities(session, error => printError(error.message)));
   const timer = setInterval(
     () => performRandomAction(sessions[randomInt(count)]).catch(error => printError(error.message)),
     ACTION_INTERVAL_MS

@@ -4,6 +4,7 @@ export const ErrorReason = Object.freeze({
   ACCOUNT_DISABLED: 'account-disabled',
   ACCOUNT_NOT_FOUND: 'account-not-found',
   ADMIN_REQUIRED: 'admin-required',
+  ACTIVITY_OPEN: 'activity-open',
   BROADCAST_CLASSROOM: 'broadcast-classroom',
   CAMERA_UNAVAILABLE: 'camera-unavailable',
   CLASSROOM_ENDED: 'classroom-ended',

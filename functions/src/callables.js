@@ -1,5 +1,6 @@
 export { changePassword } from './accounts/changePassword.js';
 export { schoolSignIn } from './accounts/schoolSignIn.js';
+export { closeCheckIn, closeQuiz, startCheckIn, startQuiz } from './activities/callables.js';
 export { endClassroom } from './classrooms/endClassroom.js';
 export { getClassroomSummary } from './classrooms/getClassroomSummary.js';
 export { updateClassroomSettings } from './classrooms/updateClassroomSettings.js';

@@ -16,6 +16,7 @@ const MESSAGE_BY_REASON = {
   [ErrorReason.ACCOUNT_DISABLED]: 'Account disabled. Ask your school for help.',
   [ErrorReason.ACCOUNT_NOT_FOUND]: 'That account no longer exists.',
   [ErrorReason.ADMIN_REQUIRED]: 'Only a school admin can do that.',
+  [ErrorReason.ACTIVITY_OPEN]: 'One is already running. End it first.',
   [ErrorReason.BROADCAST_CLASSROOM]: 'Broadcast is watched on the web',
   [ErrorReason.CAMERA_UNAVAILABLE]: 'Their camera access is off. Try voice instead.',
   [ErrorReason.CAPTURE_FAILED]: getCaptureMessage,

@@ -1,5 +1,6 @@
 import { destroyRetiredMediaRooms } from '../accounts/removeFromClassrooms.js';
 import { sweepRevocations } from '../accounts/revocations.js';
+import { closeExpiredActivities } from '../activities/closeActivity.js';
 import { runForEach } from '../concurrency.js';
 import { resumePhotoCleanups } from '../inspection/photoCleanup.js';
 import { resumeLessonCleanups } from '../lessons/lessonCleanup.js';
@@ -7,6 +8,7 @@ import { sweepMediaSessions } from '../media/mediaSessions.js';
 import { restartPresenceChecks } from '../presence/presenceChecks.js';
 
 const SWEEP_STEPS = [
+  closeExpiredActivities,
   destroyRetiredMediaRooms,
   restartPresenceChecks,
   resumeLessonCleanups,
