@@ -76,7 +76,14 @@ service cloud.firestore {
         return isSignedIn() && hasJoinedWithThisSignIn(getCallerParticipant());
       }
 
+      function isOwnerOf(classroom) {
+        return isCaller(classroom.ownerTeacherId)
+          && hasValidAccount()
+          && getCallerAccount().role == 'teacher';
+      }
+
       allow get: if isParticipant();
+      allow list: if isOwnerOf(resource.data);
 
       match /participants/{uid} {
 
@@ -109,7 +116,7 @@ service cloud.firestore {
         }
 
         allow get: if isCaller(uid) || isParticipant();
-        allow list: if isParticipant();
+        allow list: if isParticipant() || isOwnerOf(getClassroom());
         allow update: if isCaller(uid)
           && hasJoinedWithThisSignIn(resource.data)
           && getChangedFields().hasOnly([

@@ -43,9 +43,12 @@ export const {
   closeQuiz,
   confirmPasswordsSaved,
   createAccounts,
+  createClassroom,
   createDownloadUrls,
   createUploadUrl,
   deleteAccounts,
+  deleteClassroom,
+  duplicateClassroom,
   endClassroom,
   finishLesson,
   getClassroomSummary,
@@ -63,6 +66,7 @@ export const {
   startQuiz,
   unpublishFeed,
   updateAccount,
+  updateClassroom,
   updateClassroomSettings,
 } = createFunctions(services);
 

@@ -39,7 +39,7 @@ export async function formatSummary({ address, media, logPath }) {
     ...sections,
     formatLogins(),
     `Browser:       http://${LOOPBACK_HOST}:${PORTS.expo} (each tab has its own account)`,
-    `Website:       http://${address}:${PORTS.website}`,
+    `Website:       http://${LOOPBACK_HOST}:${PORTS.website}`,
     `More students: npm run dev:students -- 20`,
     `Emulator log:  ${logPath}`,
     '',

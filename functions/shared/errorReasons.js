@@ -9,6 +9,7 @@ export const ErrorReason = Object.freeze({
   CAMERA_UNAVAILABLE: 'camera-unavailable',
   CLASSROOM_ENDED: 'classroom-ended',
   CLASSROOM_FULL: 'classroom-full',
+  CLASSROOM_LIVE: 'classroom-live',
   CLASSROOM_NOT_FOUND: 'classroom-not-found',
   FILE_ACCESS_DENIED: 'file-access-denied',
   INSPECTION_OFF: 'inspection-off',

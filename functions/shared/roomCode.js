@@ -1,10 +1,11 @@
+import { CLASSROOM_MODES } from './classrooms.js';
+
 export const ROOM_ID_LENGTH = 8;
 
 // Crockford base32: no I, L, O or U.
 export const ROOM_ID_PATTERN = /^[0-9A-HJKMNP-TV-Z]{8}$/;
 
 const QR_PAYLOAD_VERSION = 1;
-const CLASSROOM_MODES = ['interactive', 'broadcast'];
 const JOIN_LINK_PATTERN = /\/join\/([0-9A-Z]{4}-?[0-9A-Z]{4})(?![0-9A-Z-])/i;
 const FORMATTED_CODE_PATTERN = /(?:^|[^0-9A-Za-z-])([0-9A-Z]{4}-[0-9A-Z]{4})(?![0-9A-Za-z-])/;
 

@@ -1,8 +1,11 @@
 export { changePassword } from './accounts/changePassword.js';
 export { schoolSignIn } from './accounts/schoolSignIn.js';
 export { closeCheckIn, closeQuiz, startCheckIn, startQuiz } from './activities/callables.js';
+export { createClassroom, duplicateClassroom } from './classrooms/creationCallables.js';
+export { deleteClassroom } from './classrooms/deleteClassroom.js';
 export { endClassroom } from './classrooms/endClassroom.js';
 export { getClassroomSummary } from './classrooms/getClassroomSummary.js';
+export { updateClassroom } from './classrooms/updateClassroom.js';
 export { updateClassroomSettings } from './classrooms/updateClassroomSettings.js';
 export { createDownloadUrls, createUploadUrl, removeFile } from './files/fileCallables.js';
 export { setInspection } from './inspection/setInspection.js';

@@ -22,6 +22,7 @@ const MESSAGE_BY_REASON = {
   [ErrorReason.CAPTURE_FAILED]: getCaptureMessage,
   [ErrorReason.CLASSROOM_ENDED]: 'This class has ended',
   [ErrorReason.CLASSROOM_FULL]: 'This class is full',
+  [ErrorReason.CLASSROOM_LIVE]: 'The type can’t change while the class is live.',
   [ErrorReason.CLASSROOM_NOT_FOUND]: 'No class has this code',
   [ErrorReason.FILE_ACCESS_DENIED]: 'You don’t have access to that file.',
   [ErrorReason.FILE_UNAVAILABLE]: 'That file isn’t available right now.',

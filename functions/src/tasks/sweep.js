@@ -1,6 +1,7 @@
 import { destroyRetiredMediaRooms } from '../accounts/removeFromClassrooms.js';
 import { sweepRevocations } from '../accounts/revocations.js';
 import { closeExpiredActivities } from '../activities/closeActivity.js';
+import { resumeClassroomDeletions } from '../classrooms/classroomDeletion.js';
 import { runForEach } from '../concurrency.js';
 import { resumePhotoCleanups } from '../inspection/photoCleanup.js';
 import { resumeLessonCleanups } from '../lessons/lessonCleanup.js';
@@ -11,6 +12,7 @@ const SWEEP_STEPS = [
   closeExpiredActivities,
   destroyRetiredMediaRooms,
   restartPresenceChecks,
+  resumeClassroomDeletions,
   resumeLessonCleanups,
   resumePhotoCleanups,
   sweepMediaSessions,
