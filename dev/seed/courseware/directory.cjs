@@ -1,0 +1,2 @@
+// CommonJS, because Jest loads this module too and has no import.meta.
+module.exports = __dirname;
