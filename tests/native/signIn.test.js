@@ -1,3 +1,4 @@
+import { saveAccount } from '@chalkbell/client/account/accountStorage';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { Timestamp } from 'firebase-admin/firestore';
@@ -162,6 +163,15 @@ describe('the stored session', () => {
     await launchApp({ backend: openPersistentBackend() });
     expect(await findAccountButton('Ms. Nadia')).toBeOnTheScreen();
     await act(releaseRequests);
+  });
+
+  test("gives way to the Auth SDK's user when the last stored account differs", async () => {
+    await signInAndQuit();
+    await saveAccount(AsyncStorage, { id: 'other', displayName: 'Mr. Anton', role: 'teacher' });
+    const releaseRequests = holdRequests();
+    await launchApp({ backend: openPersistentBackend() });
+    await act(releaseRequests);
+    expect(await findAccountButton('Ms. Nadia')).toBeOnTheScreen();
   });
 
   test('takes a changed name from the server', async () => {

@@ -6,6 +6,7 @@ import { cleanupAsync, fireEventAsync, renderAsync, screen } from '@testing-libr
 import App from '../../../App.js';
 import { getFakeMediaServices } from '../../../dev/liveMedia/fakeMediaServices.js';
 import { closeBackends, openBackend, signIn } from '../../support/index.js';
+import { leaveSessions } from '../../support/sessions.js';
 import { scanQrCode } from './device.js';
 import { restoreRequests, waitForRequests } from './network.js';
 
@@ -13,6 +14,7 @@ import { restoreRequests, waitForRequests } from './network.js';
 export async function quitApp() {
   restoreRequests();
   await cleanupAsync();
+  await leaveSessions();
   await waitForRequests();
   await closeBackends();
 }
