@@ -1,17 +1,27 @@
 import { Outlet, ScrollRestoration } from 'react-router';
 
+import { ClassroomsProvider } from './features/classrooms/ClassroomsContext.jsx';
 import Layout from './layout/Layout.jsx';
+import ClassroomListPage from './pages/ClassroomListPage.jsx';
+import ClassroomPage from './pages/ClassroomPage.jsx';
 import ErrorPage from './pages/ErrorPage.jsx';
+import HomePage from './pages/HomePage.jsx';
+import JoinPage from './pages/JoinPage.jsx';
 import NotFoundPage from './pages/NotFoundPage.jsx';
+import PasswordPage from './pages/PasswordPage.jsx';
 import SignInPage from './pages/SignInPage.jsx';
 import { RequireAccount, RequireSchoolAdmin, RequireTeacher } from './session/guards.jsx';
 
-const TEACHER_ROUTES = [{ path: 'classrooms', element: null }];
+const TEACHER_ROUTES = [
+  { path: 'classrooms', Component: ClassroomListPage },
+  { path: 'classrooms/:roomId', Component: ClassroomPage },
+];
 
 const SCHOOL_ADMIN_ROUTES = [];
 
 const SIGNED_IN_ROUTES = [
-  { index: true, element: null },
+  { index: true, Component: HomePage },
+  { path: 'password', Component: PasswordPage },
   { Component: RequireTeacher, children: TEACHER_ROUTES },
   { Component: RequireSchoolAdmin, children: SCHOOL_ADMIN_ROUTES },
 ];
@@ -25,6 +35,14 @@ function Root() {
   );
 }
 
+function SignedInRoot() {
+  return (
+    <ClassroomsProvider>
+      <Layout />
+    </ClassroomsProvider>
+  );
+}
+
 export const ROUTES = [
   {
     Component: Root,
@@ -32,7 +50,11 @@ export const ROUTES = [
     HydrateFallback: () => null,
     children: [
       { path: 'sign-in', Component: SignInPage },
-      { Component: RequireAccount, children: [{ Component: Layout, children: SIGNED_IN_ROUTES }] },
+      { path: 'join/:code', Component: JoinPage },
+      {
+        Component: RequireAccount,
+        children: [{ Component: SignedInRoot, children: SIGNED_IN_ROUTES }],
+      },
       { path: '*', Component: NotFoundPage },
     ],
   },

@@ -10,7 +10,7 @@ const RESULTS = {
 };
 
 /** Copies `text`. It shows the result itself, because an open dialog would cover a toast. */
-export default function CopyButton({ text, children, ...props }) {
+export default function CopyButton({ text, icon = Copy, children, ...props }) {
   const [result, setResult] = useState(null);
 
   useEffect(() => {
@@ -32,7 +32,7 @@ export default function CopyButton({ text, children, ...props }) {
     <Button
       variant="secondary"
       size="small"
-      icon={result?.icon ?? Copy}
+      icon={result?.icon ?? icon}
       onClick={copyText}
       {...props}
     >

@@ -2,6 +2,7 @@ import { LogOut } from 'lucide-react';
 import { NavLink } from 'react-router';
 
 import { Avatar, IconButton } from '../components/index.js';
+import LiveNowLinks from '../features/classrooms/LiveNowLinks.jsx';
 import { useAccount } from '../session/AccountContext.jsx';
 import { useServices } from '../session/ServicesContext.js';
 import { NAVIGATION_ITEMS } from './navigationItems.js';
@@ -29,6 +30,7 @@ export default function Sidebar({ header, onNavigate }) {
             {label}
           </NavLink>
         ))}
+        <LiveNowLinks onNavigate={onNavigate} />
       </nav>
       <div className="flex items-center gap-3">
         <Avatar account={account} />

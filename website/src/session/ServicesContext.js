@@ -8,8 +8,8 @@ export function useServices() {
   return use(ServicesContext);
 }
 
-/** Returns `{isRestored, account, lastSignOut}`. `account` is null while signed out. */
+/** Returns `{isRestored, account, lastSignOut, tokenVersion}`. `account` is null while signed out. */
 export function useSessionState() {
-  const { accountStore, signOutStore } = useServices().session;
-  return { ...useStore(accountStore), ...useStore(signOutStore) };
+  const { accountStore, statusStore } = useServices().session;
+  return { ...useStore(accountStore), ...useStore(statusStore) };
 }

@@ -25,7 +25,7 @@ function NoAccess({ title }) {
 }
 
 export function RequireAccount() {
-  const { isRestored, account, lastSignOut } = useSessionState();
+  const { isRestored, account, lastSignOut, tokenVersion } = useSessionState();
   const { pathname, search } = useLocation();
 
   if (!isRestored) return null;
@@ -34,8 +34,9 @@ export function RequireAccount() {
     const returnPath = lastSignOut?.isRequested ? '/' : pathname + search;
     return <Navigate to="/sign-in" state={{ returnPath }} replace />;
   }
+  // A listener that started with a revoked token has stopped for good, so the key restarts them all.
   return (
-    <AccountProvider key={account.id} account={account}>
+    <AccountProvider key={`${account.id}/${tokenVersion}`} account={account}>
       <Outlet />
     </AccountProvider>
   );

@@ -18,7 +18,7 @@ const BROWSER_STORAGE = {
 
 /**
  * The app's account session, adapted to a shared computer. `lastSignOut` is null, or
- * `{isRequested, message}` for the sign-in page.
+ * `{isRequested, message}` for the sign-in page. `tokenVersion` counts changes of password.
  */
 export function startWebSession(backend) {
   const session = createAccountSession({
@@ -26,23 +26,35 @@ export function startWebSession(backend) {
     storage: BROWSER_STORAGE,
     getRandomBytes: count => crypto.getRandomValues(new Uint8Array(count)),
   });
-  const signOutStore = createStore(() => ({ lastSignOut: null }));
+  const statusStore = createStore(() => ({ lastSignOut: null, tokenVersion: 0 }));
+  let isChangingPassword = false;
 
   async function signIn(credentials) {
     await session.signIn(credentials);
-    signOutStore.setState({ lastSignOut: null });
+    statusStore.setState({ lastSignOut: null });
   }
 
   function signOut({ isRequested = true, message } = {}) {
-    signOutStore.setState({ lastSignOut: { isRequested, message } });
+    statusStore.setState({ lastSignOut: { isRequested, message } });
     return session.signOut();
   }
 
   async function refreshAccount() {
+    // The old token is revoked a moment before the new one arrives.
+    if (isChangingPassword) return;
     const error = await session.refreshAccount();
-    // A change of password revokes the session too, and has already given its own reason.
-    if (error && !signOutStore.getState().lastSignOut) {
-      signOutStore.setState({ lastSignOut: { message: getErrorMessage(error) } });
+    if (error) statusStore.setState({ lastSignOut: { message: getErrorMessage(error) } });
+  }
+
+  async function changePassword(passwords) {
+    isChangingPassword = true;
+    try {
+      await session.changePassword(passwords);
+      statusStore.setState(({ tokenVersion }) => ({ tokenVersion: tokenVersion + 1 }));
+    } finally {
+      isChangingPassword = false;
+      // If only the response was lost, this tab's token is revoked.
+      refreshAccount();
     }
   }
 
@@ -57,5 +69,12 @@ export function startWebSession(backend) {
   });
   session.start();
 
-  return { accountStore: session.store, signOutStore, signIn, signOut, refreshAccount };
+  return {
+    accountStore: session.store,
+    statusStore,
+    signIn,
+    signOut,
+    changePassword,
+    refreshAccount,
+  };
 }
