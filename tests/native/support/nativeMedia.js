@@ -5,7 +5,7 @@ import { NativeModules } from 'react-native';
 const RTP_PARAMETERS = { codecs: [], headerExtensions: [], encodings: [], rtcp: {} };
 const DESCRIPTION_RESULT = { sdpInfo: {}, transceiversInfo: [] };
 
-export const JANUS_STREAMS = ['audio', 'video'].map((type, index) => ({
+const JANUS_STREAMS = ['audio', 'video'].map((type, index) => ({
   type,
   mid: String(index),
   feed_id: 'teacher-feed',

@@ -12,7 +12,7 @@ import { HEARTBEAT_INTERVAL_MS } from '@chalkbell/functions/shared/limits';
 import { mergeTests } from '@playwright/test';
 
 import { test as e2eTest } from '../../e2e/support/fixtures.js';
-import { enterClassroom, getDefaultClassRole, scanClassroom } from '../../e2e/support/joining.js';
+import { enterClassroom, scanClassroom } from '../../e2e/support/joining.js';
 import { closeBackends, firestore, signIn } from '../../support/index.js';
 import { serverTest } from '../support/fixtures.js';
 import { installWebRtcProbe } from '../support/webRtcProbe.js';
@@ -24,7 +24,7 @@ async function joinWithCallables(account, roomId) {
   const backend = await signIn(account);
   const sessionId = randomUUID();
   const call = (callable, input) => callable(backend, { roomId, sessionId, ...input });
-  await call(joinClassroom, { classRole: getDefaultClassRole(account) });
+  await call(joinClassroom, { classRole: account.role === 'teacher' ? 'lead' : 'student' });
 
   const heartbeatRef = firestore.doc(`classrooms/${roomId}/heartbeats/${account.id}`);
   const timer = setInterval(

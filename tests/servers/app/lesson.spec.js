@@ -10,7 +10,7 @@ import {
   getStats,
 } from '../support/mediaStatistics.js';
 import { NO_CAPTURE } from '../support/peer.js';
-import { test } from './fixtures.js';
+import { test as appTest } from './fixtures.js';
 
 const FRAME_COUNT = 3;
 
@@ -35,6 +35,15 @@ function setVisibility(page, visibilityState) {
     document.dispatchEvent(new Event('visibilitychange'));
   }, visibilityState);
 }
+
+const test = appTest.extend({
+  /** A lesson whose student has just been brought on video. */
+  async videoLesson({ joinInBrowser, teacher, student }, provide) {
+    const [leadPage, speakerPage] = await Promise.all([teacher, student].map(joinInBrowser));
+    await bringOnStage(leadPage, speakerPage, student, 'Video');
+    await provide({ leadPage, speakerPage });
+  },
+});
 
 test('acceptance check 4: a student decodes the video of the classmate on stage', async ({
   joinInBrowser,
@@ -67,14 +76,10 @@ test('a voice student is heard with no video', async ({ joinInBrowser, teacher, 
 });
 
 test('the class resumes by itself after Janus is killed, and a mute stays', async ({
-  joinInBrowser,
+  videoLesson: { leadPage, speakerPage },
   janus,
-  teacher,
-  student,
 }) => {
-  const pages = await Promise.all([teacher, student].map(joinInBrowser));
-  const [leadPage, speakerPage] = pages;
-  await bringOnStage(leadPage, speakerPage, student, 'Video');
+  const pages = [leadPage, speakerPage];
   await expectPresentedFrames(speakerPage, 'large-video');
   await getButton(speakerPage, 'Mic on').tap();
 
@@ -91,14 +96,10 @@ test('the class resumes by itself after Janus is killed, and a mute stays', asyn
 });
 
 test('finishing the lesson stops every track and leaves nothing in Janus', async ({
-  joinInBrowser,
+  videoLesson: { leadPage, speakerPage },
   janus,
-  teacher,
-  student,
 }) => {
-  const pages = await Promise.all([teacher, student].map(joinInBrowser));
-  const [leadPage, speakerPage] = pages;
-  await bringOnStage(leadPage, speakerPage, student, 'Video');
+  const pages = [leadPage, speakerPage];
   await expect.poll(janus.getSessionCount, 'two publishers and two subscribers').toBe(4);
 
   await getButton(leadPage, 'Leave').tap();
@@ -114,12 +115,9 @@ test('finishing the lesson stops every track and leaves nothing in Janus', async
 });
 
 test('removal from the stage, the background and Leave each stop capture', async ({
-  joinInBrowser,
-  teacher,
+  videoLesson: { leadPage, speakerPage },
   student,
 }) => {
-  const [leadPage, speakerPage] = await Promise.all([teacher, student].map(joinInBrowser));
-  await bringOnStage(leadPage, speakerPage, student, 'Video');
   await expectAudioEnergy(leadPage);
 
   await test.step('removal', async () => {

@@ -10,7 +10,7 @@ export function getStats(page, type, kind) {
   return page.evaluate(args => window.probe.getStats(...args), [type, kind]);
 }
 
-export async function getInboundTotal(page, kind, field) {
+async function getInboundTotal(page, kind, field) {
   const entries = await getStats(page, 'inbound-rtp', kind);
   return entries.reduce((total, entry) => total + (entry[field] ?? 0), 0);
 }
