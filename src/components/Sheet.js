@@ -9,9 +9,15 @@ import IconTile from './IconTile';
 import Overlay from './Overlay';
 import { useOverlayTransition } from './useOverlayTransition';
 
+// A phone in landscape has no height to spare, so its content spreads sideways.
+const SHORT_CARD_WIDTH = 660;
+const CLOSE_BUTTON = { icon: 'x', label: 'Close' };
+
 /**
  * A bottom sheet, or a centered card on a wide window. Render it last in the screen's root view.
  * Without `onClose`, the user cannot close it. `children` scroll, and `footer` stays in view.
+ * `closeButton` is `{icon, label}`, or null when the footer has one. A virtualized list among the
+ * children needs `isScrollable={false}`.
  */
 export default function Sheet({
   isVisible,
@@ -22,14 +28,18 @@ export default function Sheet({
   accessory,
   footer,
   onClose,
+  closeButton = CLOSE_BUTTON,
+  isScrollable = true,
   children,
 }) {
   const { isMounted, progress } = useOverlayTransition(isVisible);
-  const { width } = useLayout();
+  const { breakpoint, width } = useLayout();
   if (!isMounted) return null;
 
+  const isShort = breakpoint === 'compactHeight';
+  const contentStyle = [styles.content, isShort && styles.shortContent];
   const header = (
-    <View style={styles.header}>
+    <View style={[styles.header, isShort && styles.shortHeader]}>
       {icon && <IconTile icon={icon} fill={accent} isOutlined />}
       <View style={styles.titles}>
         <AppText variant={icon ? 'heading' : 'title'} role="heading">
@@ -42,26 +52,34 @@ export default function Sheet({
         ) : null}
       </View>
       {accessory}
-      {onClose && <IconButton variant="muted" icon="x" label="Close" onPress={onClose} />}
+      {onClose && closeButton && <IconButton variant="muted" {...closeButton} onPress={onClose} />}
     </View>
   );
   const body = (
     <>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
-      {footer ? <View style={styles.content}>{footer}</View> : null}
+      {isScrollable ? (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={contentStyle}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[contentStyle, styles.fixedContent]}>{children}</View>
+      )}
+      {footer ? <View style={contentStyle}>{footer}</View> : null}
     </>
   );
 
   return (
     <Overlay isVisible={isVisible} progress={progress} label={title} onDismiss={onClose}>
       {width >= breakpoints.medium ? (
-        <CenteredPanel progress={progress} width={sizes.sheetCard} style={styles.card}>
+        <CenteredPanel
+          progress={progress}
+          width={isShort ? SHORT_CARD_WIDTH : sizes.sheetCard}
+          style={styles.card}
+        >
           {header}
           {body}
         </CenteredPanel>
@@ -84,6 +102,9 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xl,
     paddingBottom: spacing.md,
   },
+  shortHeader: { paddingTop: spacing.xs, paddingBottom: spacing.xs },
   titles: { flex: 1 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+  shortContent: { gap: spacing.xs, paddingBottom: spacing.sm },
+  fixedContent: { flexShrink: 1 },
 });

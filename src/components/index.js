@@ -15,6 +15,7 @@ export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as IconTile } from './IconTile';
 export { default as Logo } from './Logo';
+export { default as MenuRow } from './MenuRow';
 export { default as OfflineBanner } from './OfflineBanner';
 export { default as PermissionHint } from './PermissionHint';
 export { default as ProgressRing } from './ProgressRing';

@@ -1,6 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useStore } from 'zustand';
 
+import ActivityViews from '../features/activities/ActivityViews';
 import { ClassroomContext } from '../features/classroom/ClassroomContext';
 import InteractiveClassroom from '../features/classroom/InteractiveClassroom';
 import JoiningStep from '../features/classroom/JoiningStep';
@@ -16,7 +17,9 @@ export default function ClassroomScreen({ route }) {
   return (
     <ClassroomContext value={session}>
       {hasLoaded ? (
-        <InteractiveClassroom />
+        <ActivityViews>
+          <InteractiveClassroom />
+        </ActivityViews>
       ) : (
         <JoiningStep
           title={route.params.summary.title}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ScreenContent } from '../../components';
 import { useAndroidBack } from '../../utils/useAndroidBack';
+import ActivityOverlays from '../activities/ActivityOverlays';
 import ReconnectOverlay from '../connection/ReconnectOverlay';
 import Stage from '../stage/Stage';
 import StageNotice from '../stage/StageNotice';
@@ -40,6 +41,7 @@ export default function InteractiveClassroom() {
           toolbar={isLead ? <LeadToolbar onOpenOverlay={setOverlayName} /> : <StudentToolbar />}
         />
       </ScreenContent>
+      <ActivityOverlays />
       <MoreSheet isVisible={isLead && overlayName === 'more'} onClose={closeOverlay} />
       <LeaveDialog isVisible={overlayName === 'leave'} onCancel={closeOverlay} />
       <StageNotice />

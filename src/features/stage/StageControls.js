@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Badge, IconButton } from '../../components';
 import { colors, radii, sizes, spacing, useLayout } from '../../theme';
+import ActivityChip from '../activities/ActivityChip';
 import { useClassroom } from '../classroom/ClassroomContext';
 import ElapsedTime from '../classroom/ElapsedTime';
 import LeaveButton from '../classroom/LeaveButton';
@@ -21,6 +22,8 @@ export default function StageControls({ layoutState, inset, onLeave }) {
         {isHandRaised && (
           <Badge label="Hand raised" icon="hand" fill={colors.accentBrand} isOutlined />
         )}
+        <ActivityChip kind="quiz" />
+        <ActivityChip kind="checkIn" />
       </View>
       {!isPanelVisible && <RaisedHandBadge style={styles.handBadge} />}
       {!isFullScreen && (
@@ -71,7 +74,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     pointerEvents: 'box-none',
   },
-  status: { flex: 1, alignItems: 'flex-start', gap: spacing.xs, pointerEvents: 'none' },
+  status: { flex: 1, alignItems: 'flex-start', gap: spacing.xs, pointerEvents: 'box-none' },
   handBadge: { marginTop: (sizes.touchTarget - 26) / 2 },
   exitButton: { backgroundColor: colors.stageRaised },
   pill: {

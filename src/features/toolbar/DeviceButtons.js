@@ -1,4 +1,4 @@
-import { ToolbarButton } from '../../components';
+import { MenuRow, ToolbarButton } from '../../components';
 import { useClassroom, useSession } from '../classroom/ClassroomContext';
 
 // Each button is absent while its device's permission is denied.
@@ -37,19 +37,20 @@ export function CameraButton({ style }) {
   );
 }
 
-export function SwitchCameraButton({ style }) {
+/** With `isRow`, it is a row of the More sheet that also names the camera in use. */
+export function SwitchCameraButton({ isRow = false, style }) {
   const session = useSession();
   const isCameraOff = useClassroom(state => state.isCameraOff);
+  const isFront = useClassroom(state => state.facing === 'front');
   const hasAccess = useClassroom(state => state.permissions?.hasCameraAccess);
   if (hasAccess === false) return null;
 
-  return (
-    <ToolbarButton
-      icon="camera-switch"
-      label="Switch camera"
-      isDisabled={isCameraOff}
-      onPress={session.switchCamera}
-      style={style}
-    />
-  );
+  const buttonProps = {
+    icon: 'camera-switch',
+    label: 'Switch camera',
+    isDisabled: isCameraOff,
+    onPress: session.switchCamera,
+  };
+  if (isRow) return <MenuRow {...buttonProps} value={isFront ? 'Front' : 'Rear'} />;
+  return <ToolbarButton {...buttonProps} style={style} />;
 }

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ToolbarButton } from '../../components';
-import { spacing, useLayout } from '../../theme';
+import { borderWidths, colors, sizes, spacing, useLayout } from '../../theme';
+import ActivityButton from '../activities/ActivityButton';
 import AccessHint from './AccessHint';
 import ClassSwitches from './ClassSwitches';
 import ControlRail, { railButtonStyle } from './ControlRail';
@@ -18,7 +19,10 @@ export default function LeadToolbar({ onOpenOverlay }) {
     <>
       <MicrophoneButton style={buttonStyle} />
       <CameraButton style={buttonStyle} />
-      <SwitchCameraButton style={buttonStyle} />
+      {isExpanded && <SwitchCameraButton style={buttonStyle} />}
+      {isExpanded && <View style={styles.divider} />}
+      <ActivityButton kind="quiz" style={buttonStyle} />
+      <ActivityButton kind="checkIn" style={buttonStyle} />
       {!isExpanded && (
         <ToolbarButton
           icon="more-horizontal"
@@ -60,6 +64,12 @@ const styles = StyleSheet.create({
   compactButton: { flex: 1 },
   mediumButton: { width: 104 },
   expandedButton: { minWidth: 76, paddingHorizontal: spacing.xxs },
+  divider: {
+    width: borderWidths.thin,
+    height: sizes.button,
+    marginHorizontal: spacing.xs,
+    backgroundColor: colors.divider,
+  },
   switches: {
     flex: 1,
     flexDirection: 'row',
