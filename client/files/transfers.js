@@ -2,10 +2,16 @@ import { ErrorReason } from '@chalkbell/functions/shared/errorReasons';
 
 import { ClientError } from '../errors.js';
 
-// Messages leave the URL out: its signature grants access.
+/** An upload that was cancelled after it started may still have completed on the server. */
+function createCancellation({ hasStarted }) {
+  return new ClientError(ErrorReason.TRANSFER_CANCELLED, 'The transfer was cancelled.', {
+    details: { hasStarted },
+  });
+}
+
 function createTransferError(signal, cause) {
   return signal?.aborted
-    ? new ClientError(ErrorReason.TRANSFER_CANCELLED, 'The transfer was cancelled.')
+    ? createCancellation({ hasStarted: true })
     : new ClientError(ErrorReason.NETWORK_UNAVAILABLE, 'The transfer failed.', { cause });
 }
 
@@ -38,7 +44,7 @@ function putWithFetch(url, bytes, { contentType, signal }) {
 }
 
 export async function uploadBytes(url, bytes, options) {
-  if (options.signal?.aborted) throw createTransferError(options.signal);
+  if (options.signal?.aborted) throw createCancellation({ hasStarted: false });
   const put = options.onProgress ? putWithProgress : putWithFetch;
   const { status } = await put(url, bytes, options).catch(error => {
     throw createTransferError(options.signal, error);

@@ -93,7 +93,7 @@ export function createDiskFileStore({ directory, baseUrl, secret }) {
 /** The store of the file server that the launcher has started, in a process that it has started. */
 export function createDevFileStore() {
   return createLazyFileStore(() => {
-    const { CHALKBELL_FILE_STORE: settings } = process.env;
+    const settings = process.env.CHALKBELL_FILE_STORE;
     if (!settings) throw new Error('CHALKBELL_FILE_STORE is not set. The launcher sets it.');
     return createDiskFileStore(JSON.parse(settings));
   });
