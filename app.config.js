@@ -2,7 +2,8 @@ const BACKGROUND_COLOR = '#F6F3EE';
 const BRAND_COLOR = '#EDC55F';
 
 const permissionTexts = {
-  cameraPermission: 'Chalkbell uses the camera to scan classroom codes and to show you in class.',
+  cameraPermission:
+    'Chalkbell uses the camera to scan classroom codes, to show you in class, and to take photos for your teacher while photo inspection is on.',
   microphonePermission: 'Chalkbell uses the microphone so that your class can hear you speak.',
 };
 

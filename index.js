@@ -5,6 +5,8 @@ import { getReactNativePersistence } from 'firebase/auth';
 
 import App from './App';
 import { readSettings } from './src/config/settings';
+import { preparePhoneImageFiles } from './src/features/inspection/phoneImageFiles';
+import PhoneVideoStill from './src/features/inspection/PhoneVideoStill';
 import { getPhoneMediaServices } from './src/services/phoneMediaServices';
 
 const services = {
@@ -13,6 +15,8 @@ const services = {
     authPersistence: getReactNativePersistence(AsyncStorage),
   }),
   ...getPhoneMediaServices(),
+  ...preparePhoneImageFiles(),
+  VideoStill: PhoneVideoStill,
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -15,6 +15,7 @@ const ESM_PACKAGES = [
 const UNCOMPILED_PACKAGES = [
   '@expo',
   '@firebase/(?!firestore)',
+  '@likashefqet',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',

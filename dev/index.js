@@ -5,7 +5,9 @@ import { browserSessionPersistence, getReactNativePersistence } from 'firebase/a
 import { Platform } from 'react-native';
 
 import App from '../App.js';
+import { preparePhoneImageFiles } from '../src/features/inspection/phoneImageFiles.js';
 import { createEmulatorBackend } from './emulatorBackend.js';
+import { browserImageFiles } from './inspection/browserImageFiles.js';
 import { getBrowserMediaServices } from './janus/browserMediaServices.js';
 import { getFakeMediaServices } from './liveMedia/fakeMediaServices.js';
 import { prepareQrDecoder } from './qrDecoder.js';
@@ -35,6 +37,7 @@ function getMediaServices() {
 const services = {
   backend: isBrowser ? createBrowserBackend() : createPhoneBackend(),
   ...getMediaServices(),
+  ...(isBrowser ? browserImageFiles : preparePhoneImageFiles()),
 };
 
 if (isBrowser) prepareQrDecoder();

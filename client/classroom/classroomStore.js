@@ -24,6 +24,8 @@ export function createClassroomStore({ accountId }) {
     // Null until the first page has loaded.
     rosterPage: null,
     messages: null,
+    // Null unless the user is the lead and inspection is on.
+    inspectionPhotos: null,
     // The lesson's latest activity of each kind. docs/activities.md lists their fields.
     quiz: null,
     checkIn: null,

@@ -7,6 +7,7 @@ import { createConnection } from './connection/connection.js';
 import { ConnectionEvent } from './connection/connectionMachine.js';
 import { createListenerGroup } from './connection/listenerGroup.js';
 import { createPresence } from './connection/presence.js';
+import { createInspection } from './inspection/inspection.js';
 import { createLeadActions } from './leadActions.js';
 import { createDeviceControls } from './media/deviceControls.js';
 import { createMediaController } from './media/mediaController.js';
@@ -123,6 +124,7 @@ export function createClassroomSession({
     ...createActivities(context),
     ...createStageConsent(context),
     ...createDeviceControls(context),
+    ...createInspection(context),
     ...createLeadActions(context),
   };
 }

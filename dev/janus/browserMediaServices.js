@@ -1,5 +1,6 @@
 import { createJanusLiveMedia } from '@chalkbell/client/media/janus/janusLiveMedia';
 
+import BrowserVideoStill from '../inspection/BrowserVideoStill.js';
 import BrowserVideoView from './BrowserVideoView.js';
 import { browserAudioOutput, getBrowserWebRtc } from './browserWebRtc.js';
 
@@ -9,5 +10,6 @@ export function getBrowserMediaServices() {
     createLiveMedia: feedActions =>
       createJanusLiveMedia({ ...feedActions, webrtc, audioOutput: browserAudioOutput }),
     VideoView: BrowserVideoView,
+    VideoStill: BrowserVideoStill,
   };
 }

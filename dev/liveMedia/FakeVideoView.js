@@ -1,6 +1,7 @@
 import { CameraView } from 'expo-camera';
 import { StyleSheet, View } from 'react-native';
 
+import { createPreviewRef } from '../inspection/FakeVideoStill.js';
 import StaticFrame from './StaticFrame.js';
 
 // CameraView mirrors the front camera's preview and no other by itself, so isMirrored is not read.
@@ -8,7 +9,13 @@ export default function FakeVideoView({ source, fit = 'cover', style }) {
   if (source.facing) {
     return (
       <View testID={`camera-preview-${source.facing}`} style={[styles.frame, style]}>
-        <CameraView key={source.facing} facing={source.facing} style={StyleSheet.absoluteFill} />
+        <CameraView
+          key={source.facing}
+          ref={createPreviewRef(source)}
+          animateShutter={false}
+          facing={source.facing}
+          style={StyleSheet.absoluteFill}
+        />
       </View>
     );
   }

@@ -1,3 +1,4 @@
+import FakeVideoStill from '../inspection/FakeVideoStill.js';
 import { createFakeLiveMedia } from './createFakeLiveMedia.js';
 import FakeVideoView from './FakeVideoView.js';
 import { toneOutput } from './toneOutput.js';
@@ -7,5 +8,6 @@ export function getFakeMediaServices() {
     createLiveMedia: feedActions =>
       createFakeLiveMedia({ ...feedActions, audioOutput: toneOutput }),
     VideoView: FakeVideoView,
+    VideoStill: FakeVideoStill,
   };
 }

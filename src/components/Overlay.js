@@ -1,12 +1,16 @@
-import { useEffect } from 'react';
+import { createContext, use, useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors } from '../theme';
+import { colors, sizes } from '../theme';
 import { useAndroidBack } from '../utils/useAndroidBack';
 import { useOverlayStack } from './overlayStack';
 
 const BASE_Z_INDEX = 100;
+
+/** An element that the topmost overlay shows above its scrim, in a strip that its panel leaves free. */
+export const OverlayBannerContext = createContext(null);
 
 /**
  * The scrim and the modal behaviour of Dialog and Sheet. It is a view, not the native Modal: iOS
@@ -22,6 +26,8 @@ export default function Overlay({
   children,
 }) {
   const { stackIndex, isTopmost } = useOverlayStack(isVisible);
+  const banner = use(OverlayBannerContext);
+  const insets = useSafeAreaInsets();
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   useAndroidBack(onDismiss, isTopmost && Boolean(onDismiss));
 
@@ -51,9 +57,13 @@ export default function Overlay({
           style={styles.scrim}
         />
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" style={styles.content}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.content, banner && styles.belowBanner]}
+      >
         {children}
       </KeyboardAvoidingView>
+      {banner && isTopmost && <View style={[styles.banner, { top: insets.top }]}>{banner}</View>}
     </View>
   );
 }
@@ -62,4 +72,6 @@ const styles = StyleSheet.create({
   closing: { pointerEvents: 'none' },
   scrim: { flex: 1 },
   content: { flex: 1, pointerEvents: 'box-none' },
+  belowBanner: { paddingTop: sizes.touchTarget },
+  banner: { position: 'absolute', alignSelf: 'center' },
 });

@@ -6,6 +6,7 @@ import { ClassroomContext } from '../features/classroom/ClassroomContext';
 import InteractiveClassroom from '../features/classroom/InteractiveClassroom';
 import JoiningStep from '../features/classroom/JoiningStep';
 import { useClassroomVisit } from '../features/classroom/useClassroomVisit';
+import PhotoInspection from '../features/inspection/PhotoInspection';
 
 export default function ClassroomScreen({ route }) {
   const { session, joinError, retryJoin, switchAccount } = useClassroomVisit(route.params);
@@ -20,6 +21,9 @@ export default function ClassroomScreen({ route }) {
         <ActivityViews>
           <InteractiveClassroom />
         </ActivityViews>
+        <PhotoInspection>
+          <InteractiveClassroom />
+        </PhotoInspection>
       ) : (
         <JoiningStep
           title={route.params.summary.title}

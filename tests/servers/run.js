@@ -13,7 +13,7 @@ import { configureNetwork, getUnshareArguments } from './support/network.js';
 const SCRIPT_PATH = fileURLToPath(import.meta.url);
 const NAMESPACE_OPTION = '--inside-namespace';
 const ONLY_PREFIX = '--only=';
-const SUITE_NAMES = ['media', 'app'];
+const SUITE_NAMES = ['files', 'media', 'app'];
 const PACKAGE_BY_COMMAND = {
   janus: 'janus',
   turnserver: 'coturn',
@@ -52,7 +52,9 @@ async function runSuites(lifecycle, args) {
     ? [args.shift().slice(ONLY_PREFIX.length)]
     : SUITE_NAMES;
   if (!SUITE_NAMES.includes(suiteNames[0])) {
-    throw new UsageError('Usage: npm run test:servers -- [--only=media|app] [Playwright options]');
+    throw new UsageError(
+      'Usage: npm run test:servers -- [--only=files|media|app] [Playwright options]'
+    );
   }
 
   await configureNetwork();

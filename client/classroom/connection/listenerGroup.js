@@ -23,7 +23,8 @@ export function createListenerGroup({ onLoss }) {
         },
         error => {
           listener.hasFailed = true;
-          onLoss(error);
+          // The denial can arrive before the snapshot that demotes the lead and stops the listener.
+          if (!listener.isLeadOnly || error.code !== 'permission-denied') onLoss(error);
           resolve();
         }
       );
@@ -58,10 +59,11 @@ export function createListenerGroup({ onLoss }) {
   }
 
   /** Calls `onChange(documents, snapshot)`. A document that did not change keeps its identity. */
-  function watchQuery(name, query, onChange) {
+  function watchQuery(name, query, onChange, { isLeadOnly = false } = {}) {
     const documentsById = new Map();
     addListener(name, {
       target: query,
+      isLeadOnly,
       onSnapshot(snapshot) {
         for (const change of snapshot.docChanges()) {
           if (change.type === 'removed') documentsById.delete(change.doc.id);

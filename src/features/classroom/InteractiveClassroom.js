@@ -6,6 +6,7 @@ import { ScreenContent } from '../../components';
 import { useAndroidBack } from '../../utils/useAndroidBack';
 import ActivityOverlays from '../activities/ActivityOverlays';
 import ReconnectOverlay from '../connection/ReconnectOverlay';
+import InspectionOverlays from '../inspection/InspectionOverlays';
 import Stage from '../stage/Stage';
 import StageNotice from '../stage/StageNotice';
 import LeadToolbar from '../toolbar/LeadToolbar';
@@ -35,7 +36,7 @@ export default function InteractiveClassroom() {
       <ScreenContent>
         <ClassroomLayout
           layoutState={layoutState}
-          topBar={<TopBar onLeave={confirmLeave} />}
+          topBar={<TopBar isFullScreen={layoutState.isFullScreen} onLeave={confirmLeave} />}
           stage={<Stage layoutState={layoutState} onLeave={confirmLeave} />}
           panel={<SidePanel isVisible={layoutState.isPanelVisible} />}
           toolbar={isLead ? <LeadToolbar onOpenOverlay={setOverlayName} /> : <StudentToolbar />}
@@ -44,6 +45,7 @@ export default function InteractiveClassroom() {
       <ActivityOverlays />
       <MoreSheet isVisible={isLead && overlayName === 'more'} onClose={closeOverlay} />
       <LeaveDialog isVisible={overlayName === 'leave'} onCancel={closeOverlay} />
+      <InspectionOverlays />
       <StageNotice />
       <ReconnectOverlay />
     </View>

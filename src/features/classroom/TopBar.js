@@ -3,13 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, Icon } from '../../components';
 import { colors, sizes, spacing, useLayout } from '../../theme';
 import ConnectionQuality from '../connection/ConnectionQuality';
+import ClassroomIndicator from '../inspection/ClassroomIndicator';
+import ViewPhotosButton from '../inspection/ViewPhotosButton';
 import { useClassroom } from './ClassroomContext';
 import ElapsedTime from './ElapsedTime';
 import LeaveButton from './LeaveButton';
 
 const ROLE_LABELS = { lead: 'Lead teacher', observer: 'Observing teacher', student: 'Student' };
 
-export default function TopBar({ onLeave }) {
+export default function TopBar({ isFullScreen, onLeave }) {
   const title = useClassroom(state => state.classroom.title);
   const classRole = useClassroom(state => state.self.classRole);
   const isCompact = useLayout().breakpoint === 'compact';
@@ -39,6 +41,8 @@ export default function TopBar({ onLeave }) {
         </AppText>
         <Badge label={ROLE_LABELS[classRole]} />
       </View>
+      {!isFullScreen && <ClassroomIndicator />}
+      <ViewPhotosButton />
       <View style={styles.clock}>
         <Icon name="clock" size={sizes.iconSmall} />
         <ElapsedTime variant="bodyStrong" />

@@ -6,6 +6,7 @@ import { controlStyles } from '../../components';
 import { colors, radii, sizes, spacing, useLayout } from '../../theme';
 import { useClassroom, useSession } from '../classroom/ClassroomContext';
 import { useIsKeyboardVisible } from '../classroom/useIsKeyboardVisible';
+import ClassroomIndicator from '../inspection/ClassroomIndicator';
 import AbsentLeadState from './AbsentLeadState';
 import FullScreenGestures from './FullScreenGestures';
 import SpeakerTile from './SpeakerTile';
@@ -69,6 +70,7 @@ export default function Stage({ layoutState, onLeave }) {
           <StageControls layoutState={layoutState} inset={inset} onLeave={onLeave} />
         </>
       )}
+      {isCramped && <ClassroomIndicator style={[styles.indicator, { left: inset }]} />}
       {smallId && !isCramped && (
         <Pressable
           testID="small-video"
@@ -91,6 +93,7 @@ export default function Stage({ layoutState, onLeave }) {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, backgroundColor: colors.stage, borderRadius: radii.large },
+  indicator: { position: 'absolute', top: 0 },
   smallVideo: {
     position: 'absolute',
     padding: 3,

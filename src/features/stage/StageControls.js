@@ -7,18 +7,21 @@ import { useClassroom } from '../classroom/ClassroomContext';
 import ElapsedTime from '../classroom/ElapsedTime';
 import LeaveButton from '../classroom/LeaveButton';
 import ConnectionQuality from '../connection/ConnectionQuality';
+import ClassroomIndicator from '../inspection/ClassroomIndicator';
 import RaisedHandBadge from '../roster/RaisedHandBadge';
 
 /** The buttons over the large video. On a phone in landscape they include the top bar's content. */
 export default function StageControls({ layoutState, inset, onLeave }) {
   const { isFullScreen, isPanelVisible, setFullScreen, setPanelOpen } = layoutState;
   const isHandRaised = useClassroom(state => state.self.handRaised);
-  const hasTopBarContent = useLayout().breakpoint === 'compactHeight' && !isFullScreen;
+  const { breakpoint, isPhone } = useLayout();
+  const hasTopBarContent = breakpoint === 'compactHeight' && !isFullScreen;
 
   return (
     <View style={[styles.controls, { top: inset, left: inset, right: inset }]}>
       <View style={styles.status}>
         {hasTopBarContent && !isPanelVisible && <StatusPill />}
+        {(isPhone || isFullScreen) && <ClassroomIndicator />}
         {isHandRaised && (
           <Badge label="Hand raised" icon="hand" fill={colors.accentBrand} isOutlined />
         )}

@@ -1,36 +1,14 @@
-import { useState } from 'react';
-
 import { SwitchTile } from '../../components';
-import { colors } from '../../theme';
-import { useClassroom, useIsConnected, useSession } from '../classroom/ClassroomContext';
-import { showErrorToast } from '../classroom/showErrorToast';
-
-/** Shows the requested value at once, and the server's again if the request is refused. */
-function useClassSetting(name) {
-  const session = useSession();
-  const serverValue = useClassroom(state => state.classroom[name]);
-  // `{value, isAccepted}` for the latest tap.
-  const [request, setRequest] = useState(null);
-  if (request?.isAccepted && request.value === serverValue) setRequest(null);
-
-  async function setValue(value) {
-    const ownRequest = { value, isAccepted: false };
-    const settleRequest = result => setRequest(latest => (latest === ownRequest ? result : latest));
-    setRequest(ownRequest);
-    try {
-      await session.updateSettings({ [name]: value });
-      settleRequest({ value, isAccepted: true });
-    } catch (error) {
-      settleRequest(null);
-      showErrorToast(error);
-    }
-  }
-
-  return [request?.value ?? serverValue, setValue];
-}
+import { colors, useLayout } from '../../theme';
+import { useIsConnected, useSession } from '../classroom/ClassroomContext';
+import InspectionSwitch from '../inspection/InspectionSwitch';
+import { useClassSetting } from './useClassSetting';
 
 function PermissionSwitch({ settingName, ...tileProps }) {
-  const [isAllowed, setIsAllowed] = useClassSetting(settingName);
+  const session = useSession();
+  const [isAllowed, setIsAllowed] = useClassSetting(settingName, value =>
+    session.updateSettings({ [settingName]: value })
+  );
   const isConnected = useIsConnected();
 
   return (
@@ -45,8 +23,11 @@ function PermissionSwitch({ settingName, ...tileProps }) {
 }
 
 export default function ClassSwitches({ switchStyle }) {
+  const isInToolbar = useLayout().breakpoint === 'expanded';
+
   return (
     <>
+      <InspectionSwitch isBrief={isInToolbar} style={switchStyle} />
       <PermissionSwitch settingName="handsAllowed" title="Hands" icon="hand" style={switchStyle} />
       <PermissionSwitch
         settingName="chatAllowed"

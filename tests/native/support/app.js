@@ -5,6 +5,7 @@ import { cleanupAsync, fireEventAsync, renderAsync, screen } from '@testing-libr
 
 import App from '../../../App.js';
 import { getFakeMediaServices } from '../../../dev/liveMedia/fakeMediaServices.js';
+import { preparePhoneImageFiles } from '../../../src/features/inspection/phoneImageFiles.js';
 import { closeBackends, openBackend, signIn } from '../../support/index.js';
 import { leaveSessions } from '../../support/sessions.js';
 import { scanQrCode } from './device.js';
@@ -36,7 +37,12 @@ export async function launchApp({ account, ...serviceOverrides } = {}) {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const backend =
     serviceOverrides.backend ?? (account ? await openStoredSession(account) : openBackend());
-  const services = { ...getFakeMediaServices(), ...serviceOverrides, backend };
+  const services = {
+    ...getFakeMediaServices(),
+    ...preparePhoneImageFiles(),
+    ...serviceOverrides,
+    backend,
+  };
   await renderAsync(<App services={services} />);
   await screen.findByRole('button', { name: 'Type a room code' });
   return services;

@@ -1,10 +1,11 @@
 // Stand-ins for the packages whose native side reports the state of the device.
 import { createPermissionHook } from 'expo';
 import { createNanoEvents } from 'nanoevents';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 import { deviceState, watchDeviceField } from './deviceState.js';
+import { takePictureAsync } from './nativePhotos.js';
 
 export const linkEvents = createNanoEvents();
 
@@ -30,7 +31,10 @@ function createPermissionMethods(kind) {
   return { getMethod, requestMethod };
 }
 
-function CameraView(props) {
+function CameraView({ ref, ...props }) {
+  useImperativeHandle(ref, () => ({
+    takePictureAsync: options => takePictureAsync({ ...options, facing: props.facing }),
+  }));
   const reportReady = useEffectEvent(() => props.onCameraReady?.());
   useEffect(() => {
     reportReady();

@@ -15,6 +15,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () => require('./nativeModules.js').netInfo);
 jest.mock('expo-camera', () => require('./nativeModules.js').expoCamera);
 jest.mock('expo-clipboard', () => require('./nativeModules.js').expoClipboard);
+jest.mock('expo-file-system', () => require('./nativePhotos.js').expoFileSystem);
+jest.mock('expo-image-manipulator', () => require('./nativePhotos.js').expoImageManipulator);
 jest.mock('expo-linking', () => require('./nativeModules.js').expoLinking);
 jest.mock('react-native/Libraries/AppState/AppState', () => ({
   default: require('./nativeModules.js').appState,
