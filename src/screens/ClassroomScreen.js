@@ -19,11 +19,10 @@ export default function ClassroomScreen({ route }) {
     <ClassroomContext value={session}>
       {hasLoaded ? (
         <ActivityViews>
-          <InteractiveClassroom />
+          <PhotoInspection>
+            <InteractiveClassroom />
+          </PhotoInspection>
         </ActivityViews>
-        <PhotoInspection>
-          <InteractiveClassroom />
-        </PhotoInspection>
       ) : (
         <JoiningStep
           title={route.params.summary.title}
