@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+
+import { CoursewareStatus } from '../../shared/courseware.js';
+import { FailureReason } from '../../shared/coursewareUploads.js';
+import { runForEach } from '../concurrency.js';
+import { readDocuments } from '../documents.js';
+
+// The records are the queue. A converter holds a job, `{ref, address, record}`, under a lease.
+
+export const LEASE_DURATION_MS = 45_000;
+export const MAX_ATTEMPT_COUNT = 3;
+export const CONVERTER_ABSENCE_TIMEOUT_MS = 3 * 60_000;
+
+const NO_LEASE = { leaseId: null, leaseExpiresAtMs: null };
+
+const getHeartbeatRef = firestore => firestore.doc('converters/heartbeat');
+
+function queryByStatus(firestore, status) {
+  return firestore.collectionGroup('courseware').where('status', '==', status);
+}
+
+/** Updates the record at `ref` with `getFields(record)`, unless that is null. Resolves to the result. */
+function updateRecord(ref, getFields) {
+  return ref.firestore.runTransaction(async transaction => {
+    const [record] = await readDocuments(transaction, ref);
+    const fields = record && getFields(record);
+    if (!fields) return null;
+    transaction.update(ref, fields);
+    return { ...record, ...fields };
+  });
+}
+
+/** Resolves to false, and writes nothing, if the record is deleted or the job has lost its lease. */
+async function updateJob({ ref, record: { leaseId } }, fields) {
+  return (await updateRecord(ref, record => (record.leaseId === leaseId ? fields : null))) !== null;
+}
+
+function getFailureFields(failureReason) {
+  return { ...NO_LEASE, status: CoursewareStatus.FAILED, failureReason };
+}
+
+function getRetryFields({ attemptCount }) {
+  return attemptCount < MAX_ATTEMPT_COUNT
+    ? { ...NO_LEASE, status: CoursewareStatus.QUEUED }
+    : getFailureFields(FailureReason.CONVERSION_FAILED);
+}
+
+/** The queued record of one of `kinds` that has waited longest. */
+export function queryNextQueued(firestore, kinds) {
+  return queryByStatus(firestore, CoursewareStatus.QUEUED)
+    .where('kind', 'in', kinds)
+    .orderBy('createdAt')
+    .limit(1);
+}
+
+/** Resolves to a job, or to null if the record at `ref` is no longer queued. */
+export async function claimJob(ref) {
+  const record = await updateRecord(ref, ({ status, attemptCount }) => {
+    if (status !== CoursewareStatus.QUEUED) return null;
+    return {
+      status: CoursewareStatus.CONVERTING,
+      attemptCount: attemptCount + 1,
+      leaseId: randomUUID(),
+      leaseExpiresAtMs: Date.now() + LEASE_DURATION_MS,
+    };
+  });
+  return record && { ref, record, address: { roomId: record.classroomId, coursewareId: ref.id } };
+}
+
+export function renewLease(job) {
+  return updateJob(job, { leaseExpiresAtMs: Date.now() + LEASE_DURATION_MS });
+}
+
+/** `result` is `{kind, pageCount, width, height, durationSec}`. */
+export function completeJob(job, result) {
+  return updateJob(job, { ...result, ...NO_LEASE, status: CoursewareStatus.READY });
+}
+
+/** For a failure that another attempt would repeat. */
+export function failJob(job, failureReason) {
+  return updateJob(job, getFailureFields(failureReason));
+}
+
+export function retryJob(job) {
+  return updateJob(job, getRetryFields(job.record));
+}
+
+/** For a converter that is shutting down. The attempt does not count. */
+export function releaseJob(job) {
+  const attemptCount = job.record.attemptCount - 1;
+  return updateJob(job, { ...NO_LEASE, status: CoursewareStatus.QUEUED, attemptCount });
+}
+
+export async function recordConverterHeartbeat(firestore) {
+  await getHeartbeatRef(firestore).set({ lastSeenAtMs: Date.now() });
+}
+
+/** A sweep step, which converters run as well. */
+export async function recoverExpiredLeases({ firestore }) {
+  const isExpired = ({ leaseExpiresAtMs }) =>
+    leaseExpiresAtMs !== null && leaseExpiresAtMs <= Date.now();
+  const { docs } = await queryByStatus(firestore, CoursewareStatus.CONVERTING).get();
+  await runForEach(
+    docs.filter(snapshot => isExpired(snapshot.data())),
+    ({ ref }) => updateRecord(ref, record => (isExpired(record) ? getRetryFields(record) : null))
+  );
+}
+
+/** A sweep step. While a converter is alive, a queued record waits for its turn. */
+export async function failUnservedConversions({ firestore }) {
+  const cutoffMs = Date.now() - CONVERTER_ABSENCE_TIMEOUT_MS;
+  const [heartbeat] = await readDocuments(firestore, getHeartbeatRef(firestore));
+  if (heartbeat?.lastSeenAtMs > cutoffMs) return;
+
+  const { docs } = await queryByStatus(firestore, CoursewareStatus.QUEUED).get();
+  const fields = getFailureFields(FailureReason.CONVERTER_UNAVAILABLE);
+  await runForEach(docs, ({ ref }) =>
+    updateRecord(ref, ({ status }) => (status === CoursewareStatus.QUEUED ? fields : null))
+  );
+}
