@@ -40,11 +40,13 @@ export async function writeAccounts(contents, { projectId, schoolId, passwordsPa
     createSchoolAccounts(services, school.id, input)
   );
   let doneCount = 0;
-  function handleResults(results) {
-    appendFileSync(
-      passwordsPath,
-      formatCsvRows(selectNewPasswords(results).map(getPasswordCsvRow))
-    );
+  async function handleResults(results) {
+    const newPasswords = selectNewPasswords(results);
+    if (newPasswords.length > 0) {
+      appendFileSync(passwordsPath, formatCsvRows(newPasswords.map(getPasswordCsvRow)));
+      const accountIds = newPasswords.map(({ id }) => id);
+      await markPasswordsSaved(services, school.id, { batchId: batch.batchId, accountIds });
+    }
     doneCount += results.length;
     if (doneCount % PROGRESS_ROW_INTERVAL === 0) printStatus(`${doneCount} of ${batch.totalCount}`);
   }
@@ -56,7 +58,6 @@ export async function writeAccounts(contents, { projectId, schoolId, passwordsPa
   printStatus(`Importing ${batch.totalCount} accounts into ${school.name}.`);
   try {
     await batch.run({ signal: controller.signal, onResults: handleResults });
-    await markPasswordsSaved(services, school.id, batch.batchId);
   } finally {
     printSummary(summarizeImport(batch.getResults(), contents.skippedRows));
     const passwordCount = selectNewPasswords(batch.getResults()).length;

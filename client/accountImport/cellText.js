@@ -34,6 +34,15 @@ export function getCellWords(cell) {
   return getCellText(cell).replace(/\s+/g, ' ').normalize('NFC');
 }
 
+/** Reduces a title or a label to its letters and digits, in lower case, without a note in brackets. */
+export function getCellKeyword(cell) {
+  return getCellText(cell)
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\(.*\)/, '')
+    .replace(/[^\p{L}\p{N}]/gu, '');
+}
+
 /** True for text that an earlier save in the wrong encoding has damaged. */
 export function isGarbled(text) {
   return LOST_CHARACTER_PATTERN.test(text) || MOJIBAKE_PATTERN.test(text);

@@ -1,6 +1,7 @@
+import { getCellKeyword } from './cellText.js';
 import { ImportFileError } from './importFileError.js';
 
-// The titles of each field, as normalizeTitle leaves them. When a file has several, the first wins:
+// The titles of each field, as getCellKeyword leaves them. When a file has several, the first wins:
 // a School Data Sync file has a Username, a SIS ID and a Student Number.
 const TITLES_BY_FIELD = {
   loginId: [
@@ -31,14 +32,6 @@ const TITLES_BY_FIELD = {
 
 const MAX_ROWS_ABOVE_HEADER = 100;
 
-function normalizeTitle(cell) {
-  return String(cell)
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/\(.*\)/, '')
-    .replace(/[^\p{L}\p{N}]/gu, '');
-}
-
 function findColumnIndexes(titles) {
   const indexByField = {};
   for (const [field, knownTitles] of Object.entries(TITLES_BY_FIELD)) {
@@ -54,8 +47,8 @@ function findColumnIndexes(titles) {
 }
 
 export function isHeaderRow(cells) {
-  const indexByField = findColumnIndexes(cells.map(normalizeTitle));
-  const hasName = ['displayName', 'givenName', 'familyName'].some(field => field in indexByField);
+  const indexByField = findColumnIndexes(cells.map(getCellKeyword));
+  const hasName = 'displayName' in indexByField || 'givenName' in indexByField;
   return hasName && 'loginId' in indexByField;
 }
 
@@ -73,7 +66,7 @@ export function createMissingHeaderError() {
 
 /** Returns the column index of each field that `headerCells` has. */
 export function mapColumns(headerCells) {
-  const titles = headerCells.map(normalizeTitle);
+  const titles = headerCells.map(getCellKeyword);
   const indexByField = findColumnIndexes(titles);
   for (const index of Object.values(indexByField)) {
     const lastIndex = titles.lastIndexOf(titles[index]);

@@ -6,7 +6,7 @@ import {
 } from '@chalkbell/functions/shared/accounts';
 
 import { parseGroups } from '../admin/groups.js';
-import { getCellText, getCellWords, isGarbled } from './cellText.js';
+import { getCellKeyword, getCellText, getCellWords, isGarbled } from './cellText.js';
 
 // A teacher can see inspection photos, so "staff", "aide" and "administrator" are not assumed to be one.
 const NAMES_BY_ROLE = {
@@ -39,7 +39,7 @@ function joinName(givenName, familyName) {
 function parseRole(roleName, defaultRole) {
   if (roleName === '') return defaultRole;
   const roles = Object.keys(NAMES_BY_ROLE);
-  return roles.find(role => NAMES_BY_ROLE[role].includes(roleName.toLowerCase()));
+  return roles.find(role => NAMES_BY_ROLE[role].includes(getCellKeyword(roleName)));
 }
 
 function getRoleProblem(roleName, role) {
@@ -51,8 +51,8 @@ function getRoleProblem(roleName, role) {
 
 function getStatusProblem(record) {
   const status = getCellText(record.status);
-  if (INACTIVE_STATUSES.includes(status.toLowerCase())) return `The status is “${status}”.`;
-  const isDisabled = FALSE_VALUES.includes(getCellText(record.isEnabled).toLowerCase());
+  if (INACTIVE_STATUSES.includes(getCellKeyword(status))) return `The status is “${status}”.`;
+  const isDisabled = FALSE_VALUES.includes(getCellKeyword(record.isEnabled));
   return isDisabled ? 'The file marks this user as not enabled.' : undefined;
 }
 
@@ -64,6 +64,13 @@ function getConversionProblem(label, cell) {
       ? cell >= MAX_EXACT_NUMBER
       : ROUNDED_NUMBER_PATTERN.test(getCellText(cell));
   return isRounded ? `The spreadsheet rounded the ${label} as a number. ${fix}` : undefined;
+}
+
+function getPlausibilityProblem(record, displayName) {
+  if (getCellKeyword(record.loginId) === 'total') return 'This row is a total, not a person.';
+  if (/[\n\t]/.test(getCellText(record.loginId)))
+    return 'The account ID has a line break or a tab.';
+  return /\p{L}/u.test(displayName) ? undefined : `The name “${displayName}” has no letters.`;
 }
 
 function getGarbledProblem(texts) {
@@ -99,6 +106,7 @@ export function parseAccountRow(record, defaultRole) {
     getLoginIdProblem(loginId) ??
     getNameProblem(displayName) ??
     getGarbledProblem([displayName, loginId, ...groups]) ??
+    getPlausibilityProblem(record, displayName) ??
     getRoleProblem(roleName, role) ??
     getGroupsProblem(groups) ??
     (password === null ? undefined : getPasswordProblem(password));

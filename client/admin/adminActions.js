@@ -13,8 +13,8 @@ function defineBulkCallable(name) {
 }
 
 export const createAccounts = defineBulkCallable('createAccounts');
-export const confirmPasswordsSaved = defineBulkCallable('confirmPasswordsSaved');
 export const updateAccount = defineCallable('updateAccount');
+const requestConfirmation = defineBulkCallable('confirmPasswordsSaved');
 const requestDeletion = defineBulkCallable('deleteAccounts');
 const requestDisabling = defineBulkCallable('setAccountsDisabled');
 const requestPasswordReset = defineBulkCallable('resetPasswords');
@@ -22,6 +22,13 @@ const requestPasswordReset = defineBulkCallable('resetPasswords');
 function sendAccountIds(accounts, sendChunk) {
   const accountIds = accounts.map(account => account.id);
   return sendInChunks(accountIds, sendChunk, { chunkSize: MAX_ACCOUNTS_PER_CALL, concurrency: 3 });
+}
+
+/** Tells the server that the admin has the passwords that `batchId` generated for `accounts`. */
+export function confirmPasswordsSaved(backend, batchId, accounts) {
+  return sendAccountIds(accounts, accountIds =>
+    requestConfirmation(backend, { batchId, accountIds })
+  );
 }
 
 export function setAccountsDisabled(backend, accounts, disabled) {

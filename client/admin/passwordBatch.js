@@ -30,7 +30,7 @@ export function createPasswordBatch(accounts, sendEntries) {
       const responses = await sendEntries(batchId, chunk);
       const results = chunk.map((entry, index) => ({ ...entry, ...responses[index] }));
       chunk.forEach((entry, index) => resultByEntry.set(entry, results[index]));
-      onResults?.(results);
+      await onResults?.(results);
     }
     const pendingEntries = entries.filter(entry => !resultByEntry.has(entry));
     return sendInChunks(pendingEntries, sendChunk, {

@@ -1,7 +1,6 @@
-import { collection, onSnapshot, query, where } from 'firebase/firestore';
+import { collection, getCountFromServer, onSnapshot, query, where } from 'firebase/firestore';
 
 import { convertError } from '../errors.js';
-import { createSearchText } from './accountSearch.js';
 
 export const compareNames = new Intl.Collator(undefined, { numeric: true }).compare;
 
@@ -18,30 +17,34 @@ function readAccount(snapshot) {
     isSchoolAdmin,
     lastSignInAtMs: data.lastSignInAt?.toMillis() ?? null,
     hasUnsavedPassword: data.unsavedPasswordBatchId !== null,
-    searchText: createSearchText(data),
   };
 }
 
 /**
  * Calls `onAccounts(accounts)` with the whole school sorted by name, since Firestore cannot search
- * inside text. Offline before the first result, it calls `onError`. Returns a function that stops.
+ * inside text. Each update converts only the documents that changed. Returns a function that stops.
  */
-export function watchAccounts({ firestore }, schoolId, { onAccounts, onError }) {
+export function watchAccounts({ firestore }, schoolId, onAccounts, onError) {
+  const schoolQuery = query(collection(firestore, 'accounts'), where('schoolId', '==', schoolId));
   const accountsById = new Map();
-  return onSnapshot(
-    query(collection(firestore, 'accounts'), where('schoolId', '==', schoolId)),
-    { includeMetadataChanges: true },
-    snapshot => {
-      for (const { type, doc } of snapshot.docChanges()) {
-        if (type === 'removed') accountsById.delete(doc.id);
-        else accountsById.set(doc.id, readAccount(doc));
-      }
-      // The cache may hold only the admin's own account.
-      if (snapshot.metadata.fromCache) return;
-      onAccounts(
-        [...accountsById.values()].sort((a, b) => compareNames(a.displayName, b.displayName))
-      );
-    },
-    error => onError(convertError(error))
+  let hasServerData = false;
+
+  function handleSnapshot(snapshot) {
+    for (const { type, doc } of snapshot.docChanges()) {
+      if (type === 'removed') accountsById.delete(doc.id);
+      else accountsById.set(doc.id, readAccount(doc));
+    }
+    if (snapshot.metadata.fromCache) return;
+    hasServerData = true;
+    const accounts = [...accountsById.values()];
+    onAccounts(accounts.sort((a, b) => compareNames(a.displayName, b.displayName)));
+  }
+
+  // Offline, the listener stays silent after the admin's own cached account. This request fails.
+  getCountFromServer(schoolQuery).catch(error => {
+    if (!hasServerData) onError(convertError(error));
+  });
+  return onSnapshot(schoolQuery, { includeMetadataChanges: true }, handleSnapshot, error =>
+    onError(convertError(error))
   );
 }

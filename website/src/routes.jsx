@@ -17,7 +17,17 @@ const TEACHER_ROUTES = [
   { path: 'classrooms/:roomId', Component: ClassroomPage },
 ];
 
-const SCHOOL_ADMIN_ROUTES = [];
+// Loaded on demand, which keeps the spreadsheet libraries out of the main bundle.
+const SCHOOL_ADMIN_ROUTES = [
+  {
+    path: 'accounts',
+    lazy: { Component: async () => (await import('./pages/AccountsPage.jsx')).default },
+  },
+  {
+    path: 'accounts/import',
+    lazy: { Component: async () => (await import('./pages/ImportAccountsPage.jsx')).default },
+  },
+];
 
 const SIGNED_IN_ROUTES = [
   { index: true, Component: HomePage },

@@ -1,36 +1,28 @@
 import { z } from 'zod';
 
+import { accountIdsSchema } from '../accounts/schemas.js';
 import { idSchema } from '../calls/schemas.js';
 import { getCollections } from '../references.js';
 import { requireAdmin } from './adminAccess.js';
 
-const PAGE_SIZE = 500;
-
-/** Records that the passwords which `batchId` generated have been downloaded, printed or copied. */
-export async function markPasswordsSaved({ firestore }, schoolId, batchId) {
-  const query = getCollections(firestore)
-    .accounts.where('schoolId', '==', schoolId)
-    .where('unsavedPasswordBatchId', '==', batchId)
-    .select()
-    .limit(PAGE_SIZE);
-
-  async function markPage(transaction) {
-    const page = await transaction.get(query);
-    page.docs.forEach(({ ref }) => transaction.update(ref, { unsavedPasswordBatchId: null }));
-    return page.size;
-  }
-
-  let markedCount;
-  do {
-    markedCount = await firestore.runTransaction(markPage);
-  } while (markedCount === PAGE_SIZE);
+/** Records that the passwords which `batchId` gave `accountIds` were downloaded, printed or copied. */
+export function markPasswordsSaved({ firestore }, schoolId, { batchId, accountIds }) {
+  const refs = accountIds.map(id => getCollections(firestore).accounts.doc(id));
+  return firestore.runTransaction(async transaction => {
+    for (const snapshot of await transaction.getAll(...refs)) {
+      const account = snapshot.data();
+      if (account?.schoolId === schoolId && account.unsavedPasswordBatchId === batchId) {
+        transaction.update(snapshot.ref, { unsavedPasswordBatchId: null });
+      }
+    }
+  });
 }
 
 export const confirmPasswordsSaved = {
-  schema: z.object({ batchId: idSchema }),
+  schema: z.object({ batchId: idSchema, accountIds: accountIdsSchema }),
 
-  handle(services, { batchId }, caller) {
+  handle(services, input, caller) {
     requireAdmin(caller);
-    return markPasswordsSaved(services, caller.schoolId, batchId);
+    return markPasswordsSaved(services, caller.schoolId, input);
   },
 };

@@ -27,7 +27,7 @@ async function resolveExisting(firestore, request, { schoolId, batchId }) {
   if (!account) return null;
   if (account.schoolId !== schoolId) return { status: AccountStatus.OTHER_SCHOOL };
   // An earlier attempt of this call created the account, with this password.
-  if (credential.batchId === batchId) return { status: AccountStatus.CREATED };
+  if (credential.batchId === batchId) return { status: AccountStatus.CREATED, id: accountRef.id };
 
   // A school that imports one file per class lists the same person in several files.
   const { displayName, role, groups } = account;
@@ -45,13 +45,13 @@ async function createIfMissing(services, request, batch) {
 
   const { password, isPasswordGenerated, ...profile } = request;
   try {
-    await createAccount(services, {
+    const { id } = await createAccount(services, {
       ...profile,
       ...batch,
       passwordHash: await hashPassword(password),
       unsavedPasswordBatchId: isPasswordGenerated ? batch.batchId : null,
     });
-    return { status: AccountStatus.CREATED };
+    return { status: AccountStatus.CREATED, id };
   } catch (error) {
     if (error.details?.reason !== ErrorReason.LOGIN_ID_TAKEN) throw error;
     // A concurrent call took the id while the password was being hashed.

@@ -1,4 +1,4 @@
-import { House, KeyRound, LayoutGrid } from 'lucide-react';
+import { House, KeyRound, LayoutGrid, Users } from 'lucide-react';
 
 const isTeacher = account => account.role === 'teacher';
 
@@ -6,5 +6,11 @@ const isTeacher = account => account.role === 'teacher';
 export const NAVIGATION_ITEMS = [
   { path: '/', label: 'Home', icon: House, isVisible: account => !isTeacher(account) },
   { path: '/classrooms', label: 'Classrooms', icon: LayoutGrid, isVisible: isTeacher },
+  {
+    path: '/accounts',
+    label: 'Accounts',
+    icon: Users,
+    isVisible: account => account.isSchoolAdmin,
+  },
   { path: '/password', label: 'Change password', icon: KeyRound, isVisible: () => true },
 ];

@@ -1,0 +1,118 @@
+import { formatCsv } from '@chalkbell/client/admin/formatCsv';
+import {
+  formatPasswordMessage,
+  getPasswordCsvRow,
+  PASSWORD_CSV_HEADER,
+} from '@chalkbell/client/admin/passwordExports';
+import { Download, KeyRound, Printer } from 'lucide-react';
+import { useState } from 'react';
+import { flushSync } from 'react-dom';
+
+import { Button, Card, CopyButton, IconTile, SearchField } from '../../../components/index.js';
+import { useAccount } from '../../../session/AccountContext.jsx';
+import { matchesSearch } from '../../../utils/matchesSearch.js';
+import { CLASS_COLUMN, createNameColumn } from '../accountColumns.jsx';
+import { downloadCsv } from '../downloadCsv.js';
+import { formatCount } from '../formatCount.js';
+import PagedTable from '../PagedTable.jsx';
+import PasswordSlips from './PasswordSlips.jsx';
+
+const PAGE_SIZE = 20;
+
+const renderPassword = ({ password }) => (
+  <span className="font-mono text-body-strong text-text-primary">{password}</span>
+);
+
+const COLUMNS = [
+  createNameColumn(renderPassword),
+  CLASS_COLUMN,
+  {
+    key: 'password',
+    header: 'Password',
+    className: 'max-medium:hidden',
+    renderCell: renderPassword,
+  },
+];
+
+/** Offers the generated passwords of `accounts`. `onSaved(accounts)` names those that were taken. */
+export default function NewPasswords({ accounts, onSaved }) {
+  const { schoolName } = useAccount();
+  const [searchText, setSearchText] = useState('');
+  const [hasSlips, setHasSlips] = useState(false);
+  const matches = accounts.filter(({ displayName, loginId, groups }) =>
+    matchesSearch([displayName, loginId, ...groups], searchText)
+  );
+
+  function downloadPasswords() {
+    const rows = [PASSWORD_CSV_HEADER, ...accounts.map(getPasswordCsvRow)];
+    downloadCsv('chalkbell-passwords.csv', formatCsv(rows));
+    onSaved(accounts);
+  }
+
+  // Thousands of slips are slow to draw, so they are mounted only when they are needed.
+  function printSlips() {
+    flushSync(() => setHasSlips(true));
+    window.print();
+    onSaved(accounts);
+  }
+
+  const copyColumn = {
+    key: 'copy',
+    header: 'Message',
+    isHeaderHidden: true,
+    className: 'w-px whitespace-nowrap',
+    renderCell: account => (
+      <CopyButton
+        text={formatPasswordMessage(account, schoolName)}
+        title={`Copy the message for ${account.displayName}`}
+        onCopied={() => onSaved([account])}
+      >
+        Copy message
+      </CopyButton>
+    ),
+  };
+
+  return (
+    <>
+      <Card isRaised className="flex flex-wrap items-center gap-4 p-5 medium:p-6">
+        <IconTile icon={KeyRound} isLarge />
+        <div className="grow basis-56">
+          <h2 className="text-heading">Save {formatCount(accounts.length, 'new password')}</h2>
+          <p className="text-text-secondary">
+            Passwords are shown only now. Later, you can only reset them.
+          </p>
+        </div>
+        <div className="flex flex-wrap gap-3 *:grow max-medium:w-full">
+          <Button size="small" icon={Download} onClick={downloadPasswords}>
+            Download CSV
+          </Button>
+          <Button size="small" variant="secondary" icon={Printer} onClick={printSlips}>
+            Print slips
+          </Button>
+        </div>
+      </Card>
+      {accounts.length > PAGE_SIZE && (
+        <SearchField
+          label="Find a name or class"
+          value={searchText}
+          onChange={setSearchText}
+          className="medium:w-72 medium:self-end"
+        />
+      )}
+      <PagedTable
+        key={searchText}
+        label="New passwords"
+        columns={[...COLUMNS, copyColumn]}
+        rows={matches}
+        pageSize={PAGE_SIZE}
+        getRowKey={account => account.id}
+      />
+      {matches.length === 0 && (
+        <p role="status" className="text-center text-text-secondary">
+          No name, account ID or class matches.
+        </p>
+      )}
+      {hasSlips && <PasswordSlips accounts={accounts} schoolName={schoolName} />}
+    </>
+  );
+}
