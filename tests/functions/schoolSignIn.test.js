@@ -104,7 +104,7 @@ describe('credentials', () => {
   test('createAccount refuses a loginId that differs from another only in case', async () => {
     await expectRefusal(
       server.createOtherSchool().addStudent({ loginId: 'amara.k' }),
-      'invalid-input'
+      'login-id-taken'
     );
   });
 });
