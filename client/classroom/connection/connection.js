@@ -5,6 +5,9 @@ import { ConnectionEvent, ConnectionState, getNextConnectionState } from './conn
 
 export const RECONNECT_ATTEMPT_DELAY_MS = 1_000;
 
+// Longer than the 15 s that a peer connection takes to report that it never connected.
+const OUTAGE_CONTINUATION_MS = 30_000;
+
 /**
  * Runs the connection state machine and its timers. While reconnecting it calls `restore(signal)`
  * until that resolves; `signal` aborts when the attempt is superseded. `suspend()` runs on entering
@@ -12,6 +15,7 @@ export const RECONNECT_ATTEMPT_DELAY_MS = 1_000;
  */
 export function createConnection({ store, restore, suspend }) {
   let deadlineTimer = null;
+  let lastDeadlineMs = -Infinity;
   let attemptTimer = null;
   let attemptController = null;
 
@@ -37,7 +41,7 @@ export function createConnection({ store, restore, suspend }) {
   }
 
   /** Applies `event` together with the store `fields`. Returns false if the state ignores it. */
-  function dispatchEvent(event, fields) {
+  function dispatchEvent(event, { reconnectDeadlineMs, ...fields } = {}) {
     const nextState = getNextConnectionState(store.getState().connectionState, event);
     if (!nextState) return false;
 
@@ -45,9 +49,10 @@ export function createConnection({ store, restore, suspend }) {
     cancelAttempt();
     const isReconnecting = nextState === ConnectionState.RECONNECTING;
     if (isReconnecting) {
+      lastDeadlineMs = reconnectDeadlineMs ?? Date.now() + RECONNECT_TIMEOUT_MS;
       deadlineTimer = setTimeout(
         () => dispatchEvent(ConnectionEvent.RECONNECT_TIMED_OUT),
-        RECONNECT_TIMEOUT_MS
+        lastDeadlineMs - Date.now()
       );
       scheduleAttempt(0);
     }
@@ -56,7 +61,7 @@ export function createConnection({ store, restore, suspend }) {
     store.setState({
       ...fields,
       connectionState: nextState,
-      reconnectDeadlineMs: isReconnecting ? Date.now() + RECONNECT_TIMEOUT_MS : null,
+      reconnectDeadlineMs: isReconnecting ? lastDeadlineMs : null,
     });
     return true;
   }
@@ -69,7 +74,13 @@ export function createConnection({ store, restore, suspend }) {
   function reportLoss(error) {
     if (getIsReconnecting()) {
       scheduleAttempt(RECONNECT_ATTEMPT_DELAY_MS);
-    } else if (dispatchEvent(ConnectionEvent.CONNECTION_LOST)) {
+      return;
+    }
+    // A network that passes signalling but no media lets every attempt succeed and then fail.
+    const isSameOutage =
+      error.hasNeverConnected && Date.now() < lastDeadlineMs + OUTAGE_CONTINUATION_MS;
+    const reconnectDeadlineMs = isSameOutage ? lastDeadlineMs : undefined;
+    if (dispatchEvent(ConnectionEvent.CONNECTION_LOST, { reconnectDeadlineMs })) {
       logError('Classroom connection lost', error);
     }
   }

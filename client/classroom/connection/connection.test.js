@@ -88,6 +88,28 @@ test('ignores the success of an attempt during which another loss was reported',
   expect(getState()).toBe(ConnectionState.RECONNECTING);
 });
 
+describe('losses that follow a successful attempt every 15 s', () => {
+  async function getStateAfterRepeatedLoss(error) {
+    const { connection, getState } = createLostConnection(async () => {});
+    for (let lossCount = 0; lossCount < 5; lossCount += 1) {
+      await jest.advanceTimersByTimeAsync(15_000);
+      connection.reportLoss(error);
+    }
+    await jest.advanceTimersByTimeAsync(0);
+    return getState();
+  }
+
+  test('end in FAILED when the media never connected', async () => {
+    const error = Object.assign(new Error('No media arrived'), { hasNeverConnected: true });
+    expect(await getStateAfterRepeatedLoss(error)).toBe(ConnectionState.FAILED);
+  });
+
+  test('each get a new deadline when the connection did work in between', async () => {
+    const error = new Error('The network dropped');
+    expect(await getStateAfterRepeatedLoss(error)).toBe(ConnectionState.CONNECTED);
+  });
+});
+
 test('leaves no timer running once closed', async () => {
   const { connection } = createLostConnection(failAttempt);
   await jest.advanceTimersByTimeAsync(0);

@@ -8,13 +8,16 @@ const TIMEOUT_MS_BY_STATE = { connecting: 15_000, disconnected: 5_000, failed: 0
 export function openPeerConnection({ webrtc, iceServers, onLost }) {
   const connection = new webrtc.RTCPeerConnection({ iceServers, bundlePolicy: 'max-bundle' });
   let timer;
+  let hasNeverConnected = true;
 
   connection.onconnectionstatechange = () => {
     clearTimeout(timer);
     const state = connection.connectionState;
+    if (state === 'connected') hasNeverConnected = false;
     if (!(state in TIMEOUT_MS_BY_STATE)) return;
+    const error = new Error(`connectionState stayed "${state}".`);
     timer = setTimeout(
-      () => onLost(new Error(`connectionState stayed "${state}".`)),
+      () => onLost(Object.assign(error, { hasNeverConnected })),
       TIMEOUT_MS_BY_STATE[state]
     );
   };
