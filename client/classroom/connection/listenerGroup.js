@@ -48,9 +48,10 @@ export function createListenerGroup({ onLoss }) {
   }
 
   /** Calls `onChange(document)`, with null for a missing document. */
-  function watchDocument(name, reference, onChange) {
+  function watchDocument(name, reference, onChange, { isLeadOnly = false } = {}) {
     addListener(name, {
       target: reference,
+      isLeadOnly,
       onSnapshot(snapshot) {
         if (!snapshot.metadata.fromCache)
           onChange(snapshot.exists() ? readDocument(snapshot) : null);

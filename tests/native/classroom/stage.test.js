@@ -95,6 +95,7 @@ describe('speaking', () => {
   test('only the front camera’s preview is mirrored', async () => {
     await enterAsLead();
     await waitFor(() => screen.UNSAFE_getByProps({ isMirrored: true }));
+    await pressButton('More');
     await pressButton('Switch camera');
     await waitFor(() => screen.UNSAFE_getByProps({ isMirrored: false }));
     expect(screen.UNSAFE_queryByProps({ isMirrored: true })).toBeNull();
