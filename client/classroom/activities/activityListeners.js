@@ -63,7 +63,8 @@ export function watchActivities(context, kind) {
       (responses, snapshot) => {
         // A response that the server has not acknowledged must not show as sent.
         if (!snapshot.metadata.hasPendingWrites) update({ responses });
-      }
+      },
+      { isLeadOnly: isLead }
     );
 
     if (!isLead) {
@@ -71,13 +72,19 @@ export function watchActivities(context, kind) {
       listeners.stop(`${name}AnswerKey`);
       return;
     }
-    listeners.watchDocument(`${name}Roster`, doc(activities, activityId, 'roster/final'), roster =>
-      update({ expectedStudents: roster?.students ?? null })
+    listeners.watchDocument(
+      `${name}Roster`,
+      doc(activities, activityId, 'roster/final'),
+      roster => update({ expectedStudents: roster?.students ?? null }),
+      { isLeadOnly: true }
     );
     if (kind.hasAnswerKey) {
       const answerKeyReference = doc(activities, activityId, 'answerKey/current');
-      listeners.watchDocument(`${name}AnswerKey`, answerKeyReference, answerKey =>
-        update({ correctIndex: answerKey?.correctIndex })
+      listeners.watchDocument(
+        `${name}AnswerKey`,
+        answerKeyReference,
+        answerKey => update({ correctIndex: answerKey?.correctIndex }),
+        { isLeadOnly: true }
       );
     }
   }
