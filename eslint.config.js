@@ -55,6 +55,7 @@ module.exports = [
     files: [
       '*.config.js',
       '**/*.cjs',
+      'converter/**',
       'functions/**',
       'dev/**',
       'scripts/**',
@@ -78,7 +79,7 @@ module.exports = [
   ),
   restrictImports(['client/**'], [SERVER_IMPORTS, REACT_IMPORTS]),
   restrictImports(['scripts/**'], []),
-  restrictImports(['functions/**'], [CLIENT_IMPORTS]),
+  restrictImports(['converter/**', 'functions/**'], [CLIENT_IMPORTS]),
   restrictImports(['functions/shared/**'], [PACKAGE_IMPORTS]),
   {
     files: ['src/**', 'website/src/**'],
@@ -97,7 +98,7 @@ module.exports = [
     ...jestPlugin.configs['flat/recommended'],
     files: [...TEST_FILES, 'tests/**'],
     // These run under Playwright Test or node:test.
-    ignores: ['tests/{bundles,e2e,launcher,screenshots,servers}/**'],
+    ignores: ['tests/{bundles,converter,e2e,launcher,screenshots,servers}/**'],
     rules: {
       ...jestPlugin.configs['flat/recommended'].rules,
       'jest/expect-expect': ['error', { assertFunctionNames: ['expect*', 'assert*'] }],

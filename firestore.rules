@@ -267,6 +267,10 @@ service cloud.firestore {
         }
       }
 
+      match /courseware/{coursewareId} {
+        allow read: if isOwnerOf(getClassroom()) || isLead();
+      }
+
       match /messages/{messageId} {
 
         function isInCallerLesson(message) {

@@ -1,6 +1,7 @@
 import os from 'node:os';
 import { parseArgs } from 'node:util';
 
+import { startConverter } from '../converter/startConverter.js';
 import { LOOPBACK_HOST, PORTS } from '../environment.js';
 import { createDevServices } from '../functions/services.js';
 import { runSweep } from '../functions/sweep.js';
@@ -73,6 +74,7 @@ await runCommandLine(async lifecycle => {
   const services = createDevServices();
   await seedSchool(services);
   startSweepTimer(lifecycle, services);
+  lifecycle.addCleanup(startConverter());
 
   const [expo] = await Promise.all([
     startExpo(lifecycle, options),

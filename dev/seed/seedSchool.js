@@ -5,6 +5,7 @@ import { endClassroom } from '@chalkbell/functions/src/classrooms/endClassroom';
 import { createSchool } from '@chalkbell/functions/src/schools/createSchool';
 
 import { ACCOUNTS, CLASSROOMS, PASSWORD, SCHOOL_ID, SCHOOL_NAME } from './school.js';
+import { seedCourseware } from './seedCourseware.js';
 
 async function seedClassroom(services, owner, { state, ...fields }) {
   const classroom = await createClassroom(services, owner, fields);
@@ -24,5 +25,6 @@ export async function seedSchool(services) {
   const { admin } = await createSchool(services, { id: SCHOOL_ID, name: SCHOOL_NAME }, adminFields);
   const others = await Promise.all(otherFields.map(fields => createAccount(services, fields)));
   await Promise.all(CLASSROOMS.map(classroom => seedClassroom(services, admin, classroom)));
+  await seedCourseware(services, CLASSROOMS[0].roomId);
   return { accounts: [admin, ...others] };
 }

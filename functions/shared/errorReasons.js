@@ -11,6 +11,8 @@ export const ErrorReason = Object.freeze({
   CLASSROOM_FULL: 'classroom-full',
   CLASSROOM_LIVE: 'classroom-live',
   CLASSROOM_NOT_FOUND: 'classroom-not-found',
+  COURSEWARE_FULL: 'courseware-full',
+  COURSEWARE_NOT_FOUND: 'courseware-not-found',
   FILE_ACCESS_DENIED: 'file-access-denied',
   INSPECTION_OFF: 'inspection-off',
   INVALID_INPUT: 'invalid-input',

@@ -24,6 +24,8 @@ const MESSAGE_BY_REASON = {
   [ErrorReason.CLASSROOM_FULL]: 'This class is full',
   [ErrorReason.CLASSROOM_LIVE]: 'The type can’t change while the class is live.',
   [ErrorReason.CLASSROOM_NOT_FOUND]: 'No class has this code',
+  [ErrorReason.COURSEWARE_FULL]: 'That classroom has no room for more files. Delete some first.',
+  [ErrorReason.COURSEWARE_NOT_FOUND]: 'That file is no longer here.',
   [ErrorReason.FILE_ACCESS_DENIED]: 'You don’t have access to that file.',
   [ErrorReason.FILE_UNAVAILABLE]: 'That file isn’t available right now.',
   [ErrorReason.INSPECTION_OFF]: 'Photo inspection is off.',

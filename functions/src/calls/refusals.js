@@ -11,6 +11,8 @@ const CODE_BY_REASON = {
   [ErrorReason.ADMIN_REQUIRED]: 'permission-denied',
   [ErrorReason.CLASSROOM_FULL]: 'resource-exhausted',
   [ErrorReason.CLASSROOM_NOT_FOUND]: 'not-found',
+  [ErrorReason.COURSEWARE_FULL]: 'resource-exhausted',
+  [ErrorReason.COURSEWARE_NOT_FOUND]: 'not-found',
   [ErrorReason.FILE_ACCESS_DENIED]: 'permission-denied',
   [ErrorReason.INVALID_INPUT]: 'invalid-argument',
   [ErrorReason.INVALID_OFFER]: 'invalid-argument',

@@ -6,6 +6,7 @@ import path from 'node:path';
 
 import serveDirectory from 'serve-handler';
 
+import { startConverter } from '../../../dev/converter/startConverter.js';
 import { LOOPBACK_HOST } from '../../../dev/environment.js';
 import { exportWebBuild } from '../../../dev/launcher/expo.js';
 import { warmFunctions } from '../../../dev/launcher/warmFunctions.js';
@@ -46,7 +47,10 @@ export default async function setUpApp() {
   process.env.CHALKBELL_APP_URL = `http://${LOOPBACK_HOST}:${server.address().port}`;
   const [tearDownWebsite] = await Promise.all([setUpWebsite(), warmFunctions()]);
 
+  const stopConverter = startConverter();
+
   return async () => {
+    await stopConverter();
     await tearDownWebsite();
     server.close();
     if (!existingDirectory) await rm(buildDirectory, { recursive: true });
