@@ -7,7 +7,7 @@ import {
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import { logger } from '../logger.js';
+import { logError } from '../logger.js';
 import { deleteCourseware, queueCourseware } from './callables.js';
 
 const MAX_CONCURRENT_UPLOADS = 3;
@@ -96,7 +96,7 @@ export function createUploadQueue({ backend, fileStore, createId }) {
     await transfer.attempt;
     if (!transfer.isStored) return;
     await deleteCourseware(backend, transfer.address).catch(error =>
-      logger.warn(`Failed to withdraw upload ${id}.`, error)
+      logError(`Failed to withdraw upload ${id}`, error)
     );
   }
 
