@@ -1,6 +1,7 @@
 import { Outlet, ScrollRestoration } from 'react-router';
 
 import { ClassroomsProvider } from './features/classrooms/ClassroomsContext.jsx';
+import { UploadsProvider } from './features/courseware/UploadsContext.jsx';
 import Layout from './layout/Layout.jsx';
 import ClassroomListPage from './pages/ClassroomListPage.jsx';
 import ClassroomPage from './pages/ClassroomPage.jsx';
@@ -48,7 +49,9 @@ function Root() {
 function SignedInRoot() {
   return (
     <ClassroomsProvider>
-      <Layout />
+      <UploadsProvider>
+        <Layout />
+      </UploadsProvider>
     </ClassroomsProvider>
   );
 }

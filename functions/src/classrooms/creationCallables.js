@@ -1,6 +1,7 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 
 import { idSchema, roomIdSchema } from '../calls/schemas.js';
+import { copyAllCourseware } from '../courseware/copyCourseware.js';
 import { readDocuments } from '../documents.js';
 import { hashKey } from '../hashKey.js';
 import { getClassroomRefs } from '../references.js';
@@ -42,6 +43,8 @@ export const createClassroom = {
 };
 
 export const duplicateClassroom = {
+  // Each page of each courseware file is copied. A retry continues where a timeout stopped it.
+  options: { timeoutSeconds: 300 },
   schema: detailsSchema.pick({ title: true }).extend({ roomId: roomIdSchema, requestId: idSchema }),
 
   async handle(services, { roomId: sourceRoomId, requestId, title }, caller) {
@@ -55,6 +58,8 @@ export const duplicateClassroom = {
       mode: source.mode,
       inspectionIntervalSec: source.inspectionIntervalSec,
     };
-    return { roomId: await createClassroomOnce(services, caller, { requestId, details }) };
+    const roomId = await createClassroomOnce(services, caller, { requestId, details });
+    await copyAllCourseware(services, sourceRoomId, roomId);
+    return { roomId };
   },
 };

@@ -7,6 +7,7 @@ const FILL_BY_VARIANT = {
   secondary: 'bg-surface',
   danger: 'bg-accent-broadcast',
   stage: 'bg-accent-stage',
+  courseware: 'bg-accent-courseware',
 };
 
 // A pressed button moves by its shadow's offset.

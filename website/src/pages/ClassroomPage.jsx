@@ -8,6 +8,7 @@ import JoinCard from '../features/classrooms/JoinCard.jsx';
 import LessonCard from '../features/classrooms/LessonCard.jsx';
 import { useClassroom } from '../features/classrooms/useClassroom.js';
 import { useClassroomDialogs } from '../features/classrooms/useClassroomDialogs.jsx';
+import CoursewareCard from '../features/courseware/CoursewareCard.jsx';
 
 function MissingClassroom({ isLoading, error, retry }) {
   if (isLoading) return <SkeletonRows label="Loading the classroom" />;
@@ -43,6 +44,9 @@ export default function ClassroomPage() {
           <div className="grid gap-8 medium:grid-cols-[minmax(--spacing(80),3fr)_5fr]">
             <JoinCard classroom={classroom} />
             <div className="flex min-w-0 flex-col gap-6">
+              {classroom.mode === 'interactive' && (
+                <CoursewareCard key={classroom.roomId} classroom={classroom} />
+              )}
               <LessonCard classroom={classroom} />
               <DetailsCard classroom={classroom} onEdit={() => openDialog('edit', classroom)} />
             </div>

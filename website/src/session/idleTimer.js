@@ -2,8 +2,21 @@ export const IDLE_TIMEOUT_MS = 30 * 60_000;
 
 const CHECK_INTERVAL_MS = 10_000;
 const LAST_ACTIVE_KEY = 'chalkbell/lastActiveAtMs';
+const REPORTED_ACTIVITY_EVENT = 'chalkbell:activity';
 // `timeupdate` fires while audio or video plays, so watching counts as activity.
-const ACTIVITY_EVENTS = ['pointerdown', 'keydown', 'wheel', 'input', 'timeupdate'];
+const ACTIVITY_EVENTS = [
+  'pointerdown',
+  'keydown',
+  'wheel',
+  'input',
+  'timeupdate',
+  REPORTED_ACTIVITY_EVENT,
+];
+
+/** For work that the user waits for without touching anything. */
+export function reportActivity() {
+  document.dispatchEvent(new Event(REPORTED_ACTIVITY_EVENT));
+}
 
 /**
  * Calls `onIdle` once the tab has been unused for IDLE_TIMEOUT_MS. It compares clock times kept in

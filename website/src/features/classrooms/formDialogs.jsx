@@ -12,6 +12,9 @@ import { useServices } from '../../session/ServicesContext.js';
 import ClassroomFields, { TitleField } from './ClassroomFields.jsx';
 import { useCreation } from './useCreation.js';
 
+// A term's courseware takes longer to copy than a callable's default timeout.
+const DUPLICATION_TIMEOUT_MS = 300_000;
+
 const NEW_CLASSROOM = {
   title: '',
   mode: 'interactive',
@@ -70,7 +73,7 @@ export function DuplicateDialog({ classroom, onClose }) {
   const form = useForm({
     defaultValues: { title: copyTitle.length <= MAX_TITLE_LENGTH ? copyTitle : classroom.title },
   });
-  const duplicateAndOpen = useCreation(duplicateClassroom);
+  const duplicateAndOpen = useCreation(duplicateClassroom, { timeoutMs: DUPLICATION_TIMEOUT_MS });
 
   async function submitTitle({ title }) {
     await duplicateAndOpen({ roomId: classroom.roomId, title });
@@ -82,7 +85,7 @@ export function DuplicateDialog({ classroom, onClose }) {
     <FormDialog
       form={form}
       title="Duplicate classroom"
-      message="The copy has the same settings and a new room code. Past lessons aren’t copied."
+      message="The copy has the same settings and courseware, and a new room code. Past lessons aren’t copied."
       submitLabel="Duplicate"
       onSubmit={submitTitle}
       onClose={onClose}
