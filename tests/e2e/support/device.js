@@ -39,7 +39,8 @@ function recordViolations(page) {
     if (url.startsWith(FIRESTORE_PROBE_URL)) return;
     if (isExternalUrl(new URL(url))) violations.push(`Request to ${url}`);
   };
-  page.on('pageerror', error => violations.push(error.stack));
+  // A DOMException has an empty stack.
+  page.on('pageerror', error => violations.push(error.stack || String(error)));
   page.on('request', request => checkUrl(request.url()));
   page.on('websocket', socket => checkUrl(socket.url()));
   return violations;
