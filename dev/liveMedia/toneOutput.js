@@ -10,8 +10,14 @@ export const toneOutput = {
     const player = createAudioPlayer(tone);
     player.loop = true;
     player.volume = TONE_VOLUME;
-    player.play();
+    // In a browser, pausing a tone that is still loading raises an uncaught AbortError.
+    const subscription = player.addListener('playbackStatusUpdate', ({ isLoaded }) => {
+      if (!isLoaded) return;
+      subscription.remove();
+      player.play();
+    });
     return () => {
+      subscription.remove();
       player.pause();
       player.remove();
     };

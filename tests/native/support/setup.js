@@ -22,7 +22,11 @@ jest.mock('react-native/Libraries/AppState/AppState', () => ({
   default: require('./nativeModules.js').appState,
 }));
 jest.mock('expo-audio', () => ({
-  createAudioPlayer: jest.fn(() => ({ play: jest.fn(), pause: jest.fn(), remove: jest.fn() })),
+  createAudioPlayer: jest.fn(() => ({
+    addListener: () => ({ remove() {} }),
+    pause() {},
+    remove() {},
+  })),
 }));
 jest.mock('expo-crypto', () => {
   const { randomBytes, randomUUID } = require('node:crypto');
