@@ -1,4 +1,6 @@
 import { runBestEffort } from '../concurrency.js';
+import { stopPlaybackOf } from '../playback/playbackDocument.js';
+import { getClassroomRefs } from '../references.js';
 import { createCleanup, removeCoursewareFiles } from './fileCleanup.js';
 import { getCoursewareRef, readAsOwner } from './records.js';
 import { addressSchema } from './schemas.js';
@@ -10,6 +12,8 @@ export const deleteCourseware = {
   async handle({ firestore, fileStore }, address, caller) {
     await firestore.runTransaction(async transaction => {
       await readAsOwner(firestore, transaction, address, caller);
+      const refs = getClassroomRefs(firestore, address.roomId);
+      await stopPlaybackOf(transaction, refs, address.coursewareId);
       const cleanup = createCleanup(firestore, address);
       transaction.set(cleanup.ref, cleanup.data);
       transaction.delete(getCoursewareRef(firestore, address));

@@ -8,9 +8,10 @@ import { useSpeaker } from './useSpeaker';
 
 const FADE_IN = FadeIn.duration(durations.transition);
 
-function getMissingVideoText({ isCameraOff, hasFeed }) {
+function getMissingVideoText({ isCameraOff, hasFeed, isLinkWeak }) {
   if (isCameraOff) return 'Camera off';
-  return hasFeed ? 'Waiting for video…' : 'Getting ready…';
+  if (!hasFeed) return 'Getting ready…';
+  return isLinkWeak ? 'Video paused: weak connection' : 'Waiting for video…';
 }
 
 /** One speaker's video with their name, or their avatar while there is no picture. */
@@ -41,7 +42,11 @@ export default function SpeakerTile({ participantId, isSmall = false, fit = 'cov
             size={(isSmall ? 56 : 112) * (isPhone ? 0.62 : 1)}
           />
           {!isTiny && (
-            <AppText variant={isSmall ? 'label' : 'body'} color={colors.textOnStageSecondary}>
+            <AppText
+              variant={isSmall ? 'label' : 'body'}
+              color={colors.textOnStageSecondary}
+              style={styles.placeholderText}
+            >
               {getMissingVideoText(speaker)}
             </AppText>
           )}
@@ -78,6 +83,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.stageRaised,
   },
   smallPlaceholder: { gap: spacing.xxs, paddingBottom: spacing.xl },
+  placeholderText: { textAlign: 'center' },
   speakingRing: {
     position: 'absolute',
     inset: 0,

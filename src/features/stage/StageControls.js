@@ -11,7 +11,7 @@ import ClassroomIndicator from '../inspection/ClassroomIndicator';
 import RaisedHandBadge from '../roster/RaisedHandBadge';
 
 /** The buttons over the large video. On a phone in landscape they include the top bar's content. */
-export default function StageControls({ layoutState, inset, onLeave }) {
+export default function StageControls({ layoutState, inset, hasPanelButton, onLeave }) {
   const { isFullScreen, isPanelVisible, setFullScreen, setPanelOpen } = layoutState;
   const isHandRaised = useClassroom(state => state.self.handRaised);
   const { breakpoint, isPhone } = useLayout();
@@ -29,7 +29,7 @@ export default function StageControls({ layoutState, inset, onLeave }) {
         <ActivityChip kind="checkIn" />
       </View>
       {!isPanelVisible && <RaisedHandBadge style={styles.handBadge} />}
-      {!isFullScreen && (
+      {hasPanelButton && (
         <IconButton
           variant="onStage"
           icon="sidebar"

@@ -19,6 +19,7 @@ export function useSpeaker(participantId) {
       isSpeaking: !isSilent && state.speakingIds.includes(participantId),
       isCameraOff: Boolean(isCameraOff || !speaker?.hasCameraAccess),
       hasFeed: Boolean(feed),
+      isLinkWeak: !isSelf && state.mediaQuality === 'weak',
       source: isSelf ? localVideo : state.remoteVideos[participantId],
       isMirrored: isSelf && state.facing === 'front',
     };
