@@ -13,7 +13,7 @@ import { colors, fontAssets } from './src/theme';
 
 SplashScreen.preventAutoHideAsync();
 
-/** `services` is `{backend, createLiveMedia, VideoView, VideoStill, consumeImageFile}`. */
+/** `services` is `{backend, createLiveMedia, VideoView, VideoStill, WebView, consumeImageFile}`. */
 export default function App({ services }) {
   // After a font error, the app continues with the system font.
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Feather.font });

@@ -271,6 +271,58 @@ service cloud.firestore {
         allow read: if isOwnerOf(getClassroom()) || isLead();
       }
 
+      match /playback/current {
+
+        function isStopped(playback) {
+          return playback.coursewareId == null
+            && playback.name == null
+            && playback.kind == null
+            && playback.fileKey == null
+            && playback.pageCount == null
+            && playback.durationSec == null;
+        }
+
+        // Participants may download the files under fileKey, so it has to be the record's.
+        function copiesReadyRecord(playback) {
+          let record = get(
+            /databases/$(database)/documents/classrooms/$(roomId)/courseware/$(playback.coursewareId)
+          ).data;
+          return record.status == 'ready'
+            && playback.name == record.name
+            && playback.kind == record.kind
+            && playback.fileKey == record.fileKey
+            && playback.pageCount == record.pageCount
+            && playback.durationSec == record.durationSec;
+        }
+
+        function hasValidPage(playback) {
+          return playback.page is int
+            && playback.page >= 1
+            && playback.page <= (playback.pageCount == null ? 1 : playback.pageCount);
+        }
+
+        function hasValidPosition(playback) {
+          return playback.durationSec == null
+            ? playback.positionSec == 0 && playback.playing == false
+            : playback.playing is bool
+              && playback.positionSec >= 0
+              && playback.positionSec <= playback.durationSec;
+        }
+
+        allow get: if isParticipant();
+        allow update: if isCaller(resource.data.ownerId)
+          && isLead()
+          && getChangedFields().hasOnly([
+            'coursewareId', 'name', 'kind', 'fileKey', 'pageCount', 'durationSec',
+            'page', 'positionSec', 'playing', 'updatedAt', 'writeDeadline'
+          ])
+          && request.resource.data.updatedAt == request.time
+          && isBeforeWriteDeadline()
+          && (isStopped(request.resource.data) || copiesReadyRecord(request.resource.data))
+          && hasValidPage(request.resource.data)
+          && hasValidPosition(request.resource.data);
+      }
+
       match /messages/{messageId} {
 
         function isInCallerLesson(message) {

@@ -2,6 +2,7 @@ import { createBackend } from '@chalkbell/client/backend';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { getReactNativePersistence } from 'firebase/auth';
+import { WebView } from 'react-native-webview';
 
 import App from './App';
 import { readSettings } from './src/config/settings';
@@ -17,6 +18,7 @@ const services = {
   ...getPhoneMediaServices(),
   ...preparePhoneImageFiles(),
   VideoStill: PhoneVideoStill,
+  WebView,
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { browserSessionPersistence, getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
+import { WebView } from 'react-native-webview';
 
 import App from '../App.js';
 import { preparePhoneImageFiles } from '../src/features/inspection/phoneImageFiles.js';
@@ -11,6 +12,7 @@ import { browserImageFiles } from './inspection/browserImageFiles.js';
 import { getBrowserMediaServices } from './janus/browserMediaServices.js';
 import { getFakeMediaServices } from './liveMedia/fakeMediaServices.js';
 import { prepareQrDecoder } from './qrDecoder.js';
+import IframeWebView from './webView/IframeWebView.js';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -38,6 +40,7 @@ const services = {
   backend: isBrowser ? createBrowserBackend() : createPhoneBackend(),
   ...getMediaServices(),
   ...(isBrowser ? browserImageFiles : preparePhoneImageFiles()),
+  WebView: isBrowser ? IframeWebView : WebView,
 };
 
 if (isBrowser) prepareQrDecoder();

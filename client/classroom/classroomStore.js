@@ -29,6 +29,8 @@ export function createClassroomStore({ accountId }) {
     // The lesson's latest activity of each kind. docs/activities.md lists their fields.
     quiz: null,
     checkIn: null,
+    // Null while no courseware plays. docs/courseware.md lists its fields.
+    playback: null,
 
     isRosterVisible: false,
     rosterPageCount: 1,

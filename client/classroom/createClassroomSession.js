@@ -12,6 +12,7 @@ import { createLeadActions } from './leadActions.js';
 import { createDeviceControls } from './media/deviceControls.js';
 import { createMediaController } from './media/mediaController.js';
 import { createStageConsent } from './media/stageConsent.js';
+import { createPlayback } from './playback/createPlayback.js';
 import { createRoster } from './roster/roster.js';
 
 /**
@@ -125,6 +126,7 @@ export function createClassroomSession({
     ...createStageConsent(context),
     ...createDeviceControls(context),
     ...createInspection(context),
+    ...createPlayback(context),
     ...createLeadActions(context),
   };
 }

@@ -47,14 +47,14 @@ export function createListenerGroup({ onLoss }) {
     listeners.set(name, listener);
   }
 
-  /** Calls `onChange(document)`, with null for a missing document. */
+  /** Calls `onChange(document, snapshot)`, with null for a missing document. */
   function watchDocument(name, reference, onChange, { isLeadOnly = false } = {}) {
     addListener(name, {
       target: reference,
       isLeadOnly,
       onSnapshot(snapshot) {
         if (!snapshot.metadata.fromCache)
-          onChange(snapshot.exists() ? readDocument(snapshot) : null);
+          onChange(snapshot.exists() ? readDocument(snapshot) : null, snapshot);
       },
     });
   }

@@ -4,12 +4,14 @@ import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import { runBestEffort } from '../concurrency.js';
 import { readDocuments } from '../documents.js';
+import { assignPlaybackOwner, getPlaybackRef } from '../playback/playbackDocument.js';
 import { getClassroomRefs, getCollections } from '../references.js';
 import { cleanUpLesson } from './lessonCleanup.js';
 
 /** Makes `teacherId` the classroom's lead, and starts the lesson unless it is already live. */
 export function assignLessonLead(transaction, refs, classroom, teacherId) {
   const lessonRef = refs.lessons.doc(classroom.lessonId);
+  assignPlaybackOwner(transaction, refs, teacherId);
   if (classroom.state === 'live') {
     transaction.update(refs.classroom, { leadTeacherId: teacherId });
     transaction.update(lessonRef, { leadTeacherIds: FieldValue.arrayUnion(teacherId) });
@@ -42,6 +44,7 @@ export async function closeLesson(services, { roomId, nextState, shouldClose }) 
       startedAt: null,
       inspectionOn: false,
     });
+    transaction.delete(getPlaybackRef(refs));
     if (classroom.state === 'live') {
       transaction.update(refs.lessons.doc(lessonId), { endedAt: record.endedAt });
     }

@@ -6,6 +6,7 @@ import { ScreenContent } from '../../components';
 import { useAndroidBack } from '../../utils/useAndroidBack';
 import ActivityOverlays from '../activities/ActivityOverlays';
 import ReconnectOverlay from '../connection/ReconnectOverlay';
+import CoursewareSheets from '../courseware/CoursewareSheets';
 import InspectionOverlays from '../inspection/InspectionOverlays';
 import Stage from '../stage/Stage';
 import StageNotice from '../stage/StageNotice';
@@ -23,7 +24,7 @@ import { useRoleChangeToast } from './useRoleChangeToast';
 export default function InteractiveClassroom() {
   const isLead = useClassroom(selectIsLead);
   const layoutState = useLayoutState();
-  // `leave`, `more` or null.
+  // `courseware`, `pages`, `leave`, `more` or null.
   const [overlayName, setOverlayName] = useState(null);
   const closeOverlay = () => setOverlayName(null);
   const confirmLeave = () => setOverlayName('leave');
@@ -37,12 +38,19 @@ export default function InteractiveClassroom() {
         <ClassroomLayout
           layoutState={layoutState}
           topBar={<TopBar isFullScreen={layoutState.isFullScreen} onLeave={confirmLeave} />}
-          stage={<Stage layoutState={layoutState} onLeave={confirmLeave} />}
+          stage={
+            <Stage
+              layoutState={layoutState}
+              onLeave={confirmLeave}
+              onOpenOverlay={setOverlayName}
+            />
+          }
           panel={<SidePanel isVisible={layoutState.isPanelVisible} />}
           toolbar={isLead ? <LeadToolbar onOpenOverlay={setOverlayName} /> : <StudentToolbar />}
         />
       </ScreenContent>
       <ActivityOverlays />
+      <CoursewareSheets overlayName={overlayName} onClose={closeOverlay} />
       <MoreSheet isVisible={isLead && overlayName === 'more'} onClose={closeOverlay} />
       <LeaveDialog isVisible={overlayName === 'leave'} onCancel={closeOverlay} />
       <InspectionOverlays />

@@ -3,25 +3,30 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { colors, radii, sizes, spacing, useLayout } from '../../theme';
+import { useClassroom } from './ClassroomContext';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useTransitionProgress } from './useTransitionProgress';
 
 const SWIPE_ACTIVATION_DISTANCE = 24;
 const SWIPE_VERTICAL_TOLERANCE = 20;
 const STAGE_HEIGHT_PER_WIDTH = 0.68;
+// With it, a 16:9 slide fills the stage's width above the courseware's controls.
+const COURSEWARE_EXTRA_HEIGHT = 56;
 
 /** The stage's height above the panel. With the keyboard open, the chat needs most of the rest. */
-function getStackedStageHeight({ breakpoint, width, height }, isKeyboardVisible) {
+function getStackedStageHeight({ breakpoint, width, height }, isKeyboardVisible, hasCourseware) {
   const heightFraction = breakpoint === 'compact' ? 0.33 : 0.46;
   const maxHeight = height * heightFraction * (isKeyboardVisible ? 0.55 : 1);
-  return Math.round(Math.min(width * STAGE_HEIGHT_PER_WIDTH, maxHeight));
+  const extraHeight = hasCourseware && !isKeyboardVisible ? COURSEWARE_EXTRA_HEIGHT : 0;
+  return Math.round(Math.min(width * STAGE_HEIGHT_PER_WIDTH, maxHeight)) + extraHeight;
 }
 
 /** A swipe to the right slides the panel away and the stage takes its space. Left brings it back. */
 export default function StageAndPanel({ layoutState, stage, panel }) {
-  const { isFullScreen, isPanelVisible, setPanelOpen } = layoutState;
+  const { isFullScreen, isPanelVisible, isSwipeEnabled, setPanelOpen } = layoutState;
   const layout = useLayout();
-  const stageHeight = getStackedStageHeight(layout, useIsKeyboardVisible());
+  const hasCourseware = useClassroom(state => state.playback !== null);
+  const stageHeight = getStackedStageHeight(layout, useIsKeyboardVisible(), hasCourseware);
   const hiddenProgress = useTransitionProgress(!isPanelVisible);
   const isStacked = layout.breakpoint === 'compact' || !layout.isLandscape;
   const hasRail = layout.breakpoint === 'compactHeight';
@@ -42,7 +47,7 @@ export default function StageAndPanel({ layoutState, stage, panel }) {
 
   const swipe = Gesture.Pan()
     .withTestId('panel-swipe')
-    .enabled(!isFullScreen)
+    .enabled(isSwipeEnabled && !isFullScreen)
     .maxPointers(1)
     .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .failOffsetY([-SWIPE_VERTICAL_TOLERANCE, SWIPE_VERTICAL_TOLERANCE])

@@ -3,12 +3,13 @@ import { Keyboard } from 'react-native';
 
 import { useLayout } from '../../theme';
 
-/** Whether the large video is full screen, and whether the side panel shows. */
+/** Whether the large video is full screen, whether the side panel shows, and whether it swipes. */
 export function useLayoutState() {
   const { breakpoint } = useLayout();
   const [isFullScreen, setIsFullScreen] = useState(false);
   // A phone in landscape has a choice of its own, since the panel covers half of its video.
   const [isPanelOpenByLayout, setIsPanelOpenByLayout] = useState({ rail: false, standard: true });
+  const [isSwipeEnabled, setSwipeEnabled] = useState(true);
   const layoutName = breakpoint === 'compactHeight' ? 'rail' : 'standard';
 
   function setPanelOpen(isOpen) {
@@ -24,7 +25,9 @@ export function useLayoutState() {
   return {
     isFullScreen,
     isPanelVisible: isPanelOpenByLayout[layoutName] && !isFullScreen,
+    isSwipeEnabled,
     setFullScreen,
     setPanelOpen,
+    setSwipeEnabled,
   };
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ToolbarButton } from '../../components';
 import { borderWidths, colors, sizes, spacing, useLayout } from '../../theme';
 import ActivityButton from '../activities/ActivityButton';
+import CoursewareButton from '../courseware/CoursewareButton';
 import AccessHint from './AccessHint';
 import ClassSwitches from './ClassSwitches';
 import ControlRail, { railButtonStyle } from './ControlRail';
@@ -23,6 +24,7 @@ export default function LeadToolbar({ onOpenOverlay }) {
       {isExpanded && <View style={styles.divider} />}
       <ActivityButton kind="quiz" style={buttonStyle} />
       <ActivityButton kind="checkIn" style={buttonStyle} />
+      <CoursewareButton onPress={() => onOpenOverlay('courseware')} style={buttonStyle} />
       {!isExpanded && (
         <ToolbarButton
           icon="more-horizontal"
@@ -61,7 +63,7 @@ export default function LeadToolbar({ onOpenOverlay }) {
 const styles = StyleSheet.create({
   toolbar: { gap: spacing.xs },
   row: { flexDirection: 'row', justifyContent: 'center' },
-  compactButton: { flex: 1 },
+  compactButton: { flexGrow: 1 },
   mediumButton: { width: 104 },
   expandedButton: { minWidth: 76, paddingHorizontal: spacing.xxs },
   divider: {

@@ -9,6 +9,7 @@ import { preparePhoneImageFiles } from '../../../src/features/inspection/phoneIm
 import { closeBackends, openBackend, signIn } from '../../support/index.js';
 import { leaveSessions } from '../../support/sessions.js';
 import { scanQrCode } from './device.js';
+import { WebView } from './nativeCourseware.js';
 import { restoreRequests, waitForRequests } from './network.js';
 
 /** Unmounts the app, lets it finish leaving its classroom, and closes every backend. */
@@ -40,6 +41,7 @@ export async function launchApp({ account, ...serviceOverrides } = {}) {
   const services = {
     ...getFakeMediaServices(),
     ...preparePhoneImageFiles(),
+    WebView,
     ...serviceOverrides,
     backend,
   };

@@ -18,6 +18,7 @@ jest.mock('expo-clipboard', () => require('./nativeModules.js').expoClipboard);
 jest.mock('expo-file-system', () => require('./nativePhotos.js').expoFileSystem);
 jest.mock('expo-image-manipulator', () => require('./nativePhotos.js').expoImageManipulator);
 jest.mock('expo-linking', () => require('./nativeModules.js').expoLinking);
+jest.mock('expo-video', () => require('./nativeCourseware.js').expoVideo);
 jest.mock('react-native/Libraries/AppState/AppState', () => ({
   default: require('./nativeModules.js').appState,
 }));
