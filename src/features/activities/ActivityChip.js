@@ -38,14 +38,15 @@ function OpenChip({ kind, activity, style }) {
     <Chip
       kind={kind}
       icon={hasResponded ? 'check-circle' : undefined}
-      text={`${title} ${formatDuration(remainingSec)}`}
+      text={title}
+      time={formatDuration(remainingSec)}
       label={`${title}${hasResponded ? ', done' : ''}, ${describeDuration(remainingSec)} left`}
       style={style}
     />
   );
 }
 
-function Chip({ kind, icon = ACTIVITY_THEMES[kind].icon, text, label, style }) {
+function Chip({ kind, icon = ACTIVITY_THEMES[kind].icon, text, time, label, style }) {
   const { switchToView } = useActivityViews();
 
   return (
@@ -62,9 +63,14 @@ function Chip({ kind, icon = ACTIVITY_THEMES[kind].icon, text, label, style }) {
       ]}
     >
       <Icon name={icon} size={sizes.iconSmall} />
-      <AppText variant="captionStrong" isTabular numberOfLines={1} style={styles.text}>
+      <AppText variant="captionStrong" numberOfLines={1} style={styles.text}>
         {text}
       </AppText>
+      {time ? (
+        <AppText variant="captionStrong" isTabular>
+          {time}
+        </AppText>
+      ) : null}
     </Pressable>
   );
 }

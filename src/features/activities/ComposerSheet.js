@@ -1,7 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import { Button, FieldError, Sheet } from '../../components';
+import { useLayout } from '../../theme';
 import { useClassroom, useIsConnected } from '../classroom/ClassroomContext';
+import { useIsKeyboardVisible } from '../classroom/useIsKeyboardVisible';
 import { ACTIVITY_THEMES } from './activityThemes';
 import { useActivityViews } from './ActivityViews';
 import { useOnChange } from './useOnChange';
@@ -26,6 +28,9 @@ export default function ComposerSheet({
     activityId: state[kind]?.id,
     phase: state[kind]?.phase,
   }));
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // Above the keyboard of a phone in landscape, the footer would leave no room for a field.
+  const isCramped = useLayout().breakpoint === 'compactHeight' && isKeyboardVisible;
   const viewName = `${kind}Composer`;
   const noun = title.toLowerCase();
 
@@ -44,17 +49,19 @@ export default function ComposerSheet({
       accent={accent}
       onClose={() => collapseView(viewName)}
       footer={
-        <>
-          {errorMessage ? <FieldError message={errorMessage} /> : null}
-          <Button
-            label={`Start ${noun}`}
-            icon="play"
-            accent={accent}
-            isDisabled={!isConnected}
-            isLoading={isStarting}
-            onPress={onStart}
-          />
-        </>
+        !isCramped && (
+          <>
+            {errorMessage ? <FieldError message={errorMessage} /> : null}
+            <Button
+              label={`Start ${noun}`}
+              icon="play"
+              accent={accent}
+              isDisabled={!isConnected}
+              isLoading={isStarting}
+              onPress={onStart}
+            />
+          </>
+        )
       }
     >
       {children}

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: spacing.xs,
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
     marginBottom: 0,
   },
   shortTally: { width: '48%' },
