@@ -1,18 +1,8 @@
-import { leaveClassroom } from '../e2e/support/joining.js';
 import { getButton, getDialog, getRemoteVideo } from '../e2e/support/locators.js';
 import { VIEWPORTS } from '../e2e/support/viewports.js';
 import { expect, test } from './support/fixtures.js';
+import { joinAsLead } from './support/joinAsLead.js';
 import { populateClassroom } from './support/populateClassroom.js';
-import { readVideoPixels } from './support/readVideoPixels.js';
-
-/** Joins as the lead, whose camera then shows the picture that students get of them. */
-async function joinAsLead({ joinInBrowser, teacher, student }, deviceOptions) {
-  const lead = await joinInBrowser(teacher, deviceOptions);
-  const { page } = await joinInBrowser(student);
-  await lead.camera.showPicture(await readVideoPixels(getRemoteVideo(page, teacher)));
-  await leaveClassroom(page);
-  return lead;
-}
 
 test('a full class', async ({
   school,
