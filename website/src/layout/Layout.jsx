@@ -26,7 +26,7 @@ export default function Layout() {
   }
 
   return (
-    <div className="expanded:pl-64">
+    <div className="min-h-dvh expanded:flex">
       <a
         href="#main"
         onClick={skipToContent}
@@ -34,8 +34,10 @@ export default function Layout() {
       >
         Skip to content
       </a>
-      <header className="fixed inset-y-0 left-0 w-64 border-r-thick border-border bg-surface-muted max-expanded:hidden">
-        <Sidebar header={<Logo />} />
+      <header className="w-64 shrink-0 border-r-thick border-border bg-surface-muted max-expanded:hidden">
+        <div className="sticky top-0 h-dvh">
+          <Sidebar header={<Logo />} />
+        </div>
       </header>
       <header className="flex items-center justify-between border-b-thick border-border bg-surface-muted py-2.5 pr-3 pl-5 medium:px-8 expanded:hidden">
         <Logo />
@@ -63,7 +65,7 @@ export default function Layout() {
         ref={mainRef}
         id="main"
         tabIndex={-1}
-        className="mx-auto max-w-340 px-5 pt-6 pb-12 medium:px-8 expanded:px-12 expanded:pt-9"
+        className="mx-auto max-w-340 min-w-0 grow px-5 pt-6 pb-12 medium:px-8 expanded:px-12 expanded:pt-9"
       >
         <OfflineBanner className="mb-6" />
         <Outlet />

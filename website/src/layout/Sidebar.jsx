@@ -36,9 +36,7 @@ export default function Sidebar({ header, onNavigate }) {
         <Avatar account={account} />
         <div className="min-w-0 grow">
           <p className="truncate text-body-strong">{account.displayName}</p>
-          <p className="truncate text-caption text-text-secondary">
-            {account.schoolName ?? account.loginId}
-          </p>
+          <p className="truncate text-caption text-text-secondary">{account.schoolName}</p>
         </div>
         <IconButton icon={LogOut} label="Sign out" onClick={() => session.signOut()} />
       </div>

@@ -22,7 +22,7 @@ function getDetails({ mode, inspectionIntervalSec, ownerName, createdAtMs }) {
 
 export default function DetailsCard({ classroom, onEdit }) {
   return (
-    <Card className="grow px-5 pt-4 pb-2 medium:px-6">
+    <Card className="flex grow flex-col px-5 pt-4 pb-2 medium:px-6">
       <div className="flex min-h-touch-target items-center justify-between">
         <h2 className="text-heading">Details</h2>
         {classroom.state !== 'ended' && (
@@ -31,9 +31,9 @@ export default function DetailsCard({ classroom, onEdit }) {
           </Button>
         )}
       </div>
-      <ul className="mt-2 divide-y divide-divider">
+      <ul className="mt-2 flex grow flex-col divide-y divide-divider">
         {getDetails(classroom).map(({ icon, tone, name, value }) => (
-          <li key={name} className="flex items-center gap-3 py-3.5">
+          <li key={name} className="flex grow items-center gap-3 py-3.5">
             <IconTile icon={icon} tone={tone} />
             <div className="min-w-0">
               <p className="text-body-strong">{name}</p>

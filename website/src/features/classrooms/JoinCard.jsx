@@ -36,7 +36,7 @@ export default function JoinCard({ classroom }) {
       </div>
       <div className="p-5 pt-6">
         <p className="text-overline text-text-secondary uppercase">Or type the room code</p>
-        <p className="mt-1 text-numeral whitespace-nowrap select-all">{roomCode}</p>
+        <p className="mt-1 text-numeral select-all">{roomCode}</p>
         <div className="mt-5 flex flex-wrap gap-3 *:grow">
           <CopyButton text={roomCode} className="basis-full">
             Copy code

@@ -35,5 +35,8 @@ export default function LiveSummary({ classroom }) {
     `started at ${formatClockTime(classroom.startedAtMs)}`,
   ];
 
-  return <p className="text-text-secondary">{facts.filter(Boolean).join(' · ')}</p>;
+  // With no-break spaces, the line wraps only between two facts.
+  const unbreakableFacts = facts.filter(Boolean).map(fact => fact.replaceAll(' ', '\u00A0'));
+
+  return <p className="text-text-secondary">{unbreakableFacts.join(' · ')}</p>;
 }
