@@ -1,4 +1,4 @@
-import { expectScanScreen, expectSignInScreen, scanClassroom } from './support/joining.js';
+import { expectScanScreen, expectSignInScreen, submitRoomCode } from './support/joining.js';
 import { getButton } from './support/locators.js';
 import {
   expect,
@@ -119,7 +119,7 @@ test('a reset signs a student out of a running class, and the app says why', asy
 
   await expect(device.page.getByText('Your password was changed')).toBeVisible();
   await expectScanScreen(device.page);
-  await scanClassroom(device, classroom);
+  await submitRoomCode(device.page, classroom.roomId);
   await expectSignInScreen(device.page);
   expect(await downloadPasswords(page)).toMatchObject([{ loginId: student.loginId }]);
 });

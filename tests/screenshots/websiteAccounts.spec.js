@@ -9,11 +9,13 @@ import {
   restoreRequests,
   stallRequests,
 } from '../e2e/support/websiteNetwork.js';
+import { firestore } from '../support/index.js';
 import { expect, test } from './support/website.js';
 
 const createNames = count => Array.from({ length: count }, (_, index) => getStudentName(index));
 
 async function openAsAdmin({ school, openWebsite, capturePage }, path) {
+  await firestore.doc(`schools/${school.schoolId}`).set({ name: 'Alder School' });
   const account = await school.addTeacher({ displayName: 'Mr. Anton', isSchoolAdmin: true });
   const { page } = await openWebsite({ account, path });
 

@@ -2,7 +2,7 @@ import { formatGroups } from '@chalkbell/client/admin/groups';
 
 import { Avatar } from '../../components/index.js';
 
-export function getRoleLabel({ role, isSchoolAdmin }) {
+function getRoleLabel({ role, isSchoolAdmin }) {
   if (isSchoolAdmin) return 'Admin';
   return role === 'teacher' ? 'Teacher' : 'Student';
 }

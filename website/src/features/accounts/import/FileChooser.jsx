@@ -51,7 +51,8 @@ export default function FileChooser({ onChoose }) {
         <IconTile icon={FileSpreadsheet} isLarge />
         <h2 className="mt-4 text-heading">Drop a spreadsheet here</h2>
         <p className="mt-1 text-text-secondary">
-          CSV or .xlsx, up to {formatNumber(MAX_ROW_COUNT)} rows and {MAX_FILE_MEGABYTE_COUNT} MB
+          CSV or .xlsx, up to {formatNumber(MAX_ROW_COUNT)} rows and {MAX_FILE_MEGABYTE_COUNT}
+          &nbsp;MB
         </p>
         <Button onClick={() => inputRef.current.click()} className="mt-5">
           Choose a file

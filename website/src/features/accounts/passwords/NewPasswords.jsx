@@ -34,8 +34,11 @@ const COLUMNS = [
   },
 ];
 
-/** Offers the generated passwords of `accounts`. `onSaved(accounts)` names those that were taken. */
-export default function NewPasswords({ accounts, onSaved }) {
+/**
+ * Offers the generated passwords of `accounts`. `onSaved(accounts)` names those that were downloaded,
+ * printed or copied. `children` go between the main actions and the long table.
+ */
+export default function NewPasswords({ accounts, onSaved, children }) {
   const { schoolName } = useAccount();
   const [searchText, setSearchText] = useState('');
   const [hasSlips, setHasSlips] = useState(false);
@@ -91,14 +94,18 @@ export default function NewPasswords({ accounts, onSaved }) {
           </Button>
         </div>
       </Card>
-      {accounts.length > PAGE_SIZE && (
-        <SearchField
-          label="Find a name or class"
-          value={searchText}
-          onChange={setSearchText}
-          className="medium:w-72 medium:self-end"
-        />
-      )}
+      {children}
+      <div className="-mb-3 flex flex-wrap items-center justify-between gap-3">
+        <h2 className="text-heading">Send a password by message</h2>
+        {accounts.length > PAGE_SIZE && (
+          <SearchField
+            label="Find a name or class"
+            value={searchText}
+            onChange={setSearchText}
+            className="w-full medium:w-72"
+          />
+        )}
+      </div>
       <PagedTable
         key={searchText}
         label="New passwords"

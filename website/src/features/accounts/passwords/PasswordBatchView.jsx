@@ -1,10 +1,11 @@
-import { Check, TriangleAlert } from 'lucide-react';
+import { Check } from 'lucide-react';
 import { useEffect, useRef, useState } from 'react';
 import { useBlocker } from 'react-router';
 
-import { Button, ConfirmDialog, PageHeader } from '../../../components/index.js';
+import { Button, PageHeader } from '../../../components/index.js';
 import { formatCount } from '../formatCount.js';
 import BatchProgress from './BatchProgress.jsx';
+import LeaveDialog from './LeaveDialog.jsx';
 import NewPasswords from './NewPasswords.jsx';
 import { usePasswordBatch } from './usePasswordBatch.js';
 
@@ -29,6 +30,7 @@ function getLeaveWarning({ isRunning, unsavedCount }) {
  */
 export default function PasswordBatchView({ batch, title, progressLabel, renderSummary, onClose }) {
   const run = usePasswordBatch(batch);
+  const summary = run.isComplete && renderSummary(run.results);
   const [isClosing, setIsClosing] = useState(false);
   const leaveWarning = getLeaveWarning(run);
   const blocker = useBlocker(
@@ -55,6 +57,7 @@ export default function PasswordBatchView({ batch, title, progressLabel, renderS
           <Button
             variant={leaveWarning || !run.isComplete ? 'secondary' : 'primary'}
             icon={Check}
+            className="grow"
             onClick={() => (leaveWarning ? setIsClosing(true) : onClose())}
           >
             Done
@@ -63,9 +66,12 @@ export default function PasswordBatchView({ batch, title, progressLabel, renderS
       </PageHeader>
       <div className="flex flex-col gap-6">
         {!run.isComplete && <BatchProgress label={progressLabel} run={run} />}
-        {run.isComplete && renderSummary(run.results)}
-        {!run.isRunning && run.newPasswords.length > 0 && (
-          <NewPasswords accounts={run.newPasswords} onSaved={run.markSaved} />
+        {!run.isRunning && run.newPasswords.length > 0 ? (
+          <NewPasswords accounts={run.newPasswords} onSaved={run.markSaved}>
+            {summary}
+          </NewPasswords>
+        ) : (
+          summary
         )}
       </div>
       {(isClosing || blocker.state === 'blocked') && (
@@ -76,27 +82,5 @@ export default function PasswordBatchView({ batch, title, progressLabel, renderS
         />
       )}
     </div>
-  );
-}
-
-function LeaveDialog({ message, onLeave, onStay }) {
-  // ConfirmDialog calls onClose after onConfirm too, and a blocker cannot be reset once it proceeds.
-  const hasLeftRef = useRef(false);
-
-  function leavePage() {
-    hasLeftRef.current = true;
-    onLeave();
-  }
-
-  return (
-    <ConfirmDialog
-      icon={TriangleAlert}
-      title="Leave without the passwords?"
-      message={message}
-      cancelLabel="Stay"
-      confirmLabel="Leave"
-      onConfirm={leavePage}
-      onClose={() => hasLeftRef.current || onStay()}
-    />
   );
 }
