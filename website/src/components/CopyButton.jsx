@@ -10,7 +10,7 @@ const RESULTS = {
 };
 
 /** Copies `text`. It shows the result itself, because an open dialog would cover a toast. */
-export default function CopyButton({ text, icon = Copy, children, ...props }) {
+export default function CopyButton({ text, icon = Copy, onCopied, children, ...props }) {
   const [result, setResult] = useState(null);
 
   useEffect(() => {
@@ -22,10 +22,12 @@ export default function CopyButton({ text, icon = Copy, children, ...props }) {
   async function copyText() {
     try {
       await navigator.clipboard.writeText(text);
-      setResult(RESULTS.copied);
     } catch {
       setResult(RESULTS.failed);
+      return;
     }
+    setResult(RESULTS.copied);
+    onCopied?.();
   }
 
   return (

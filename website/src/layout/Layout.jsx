@@ -1,6 +1,6 @@
 import { Menu, X } from 'lucide-react';
 import { useEffect, useRef, useState } from 'react';
-import { Outlet, useLocation } from 'react-router';
+import { Outlet, useLocation, useNavigationType } from 'react-router';
 
 import { IconButton, Logo, Modal } from '../components/index.js';
 import OfflineBanner from './OfflineBanner.jsx';
@@ -12,13 +12,15 @@ export default function Layout() {
   const closeDrawer = () => setIsDrawerOpen(false);
   const mainRef = useRef(null);
   const { pathname } = useLocation();
+  const isRedirect = useNavigationType() === 'REPLACE';
   const previousPathnameRef = useRef(pathname);
 
   // A page change loads no document, so the focus would stay on the link, or be lost with it.
   useEffect(() => {
-    if (pathname !== previousPathnameRef.current) mainRef.current.focus({ preventScroll: true });
+    const hasPageChanged = pathname !== previousPathnameRef.current;
+    if (hasPageChanged && !isRedirect) mainRef.current.focus({ preventScroll: true });
     previousPathnameRef.current = pathname;
-  }, [pathname]);
+  }, [pathname, isRedirect]);
 
   function skipToContent(event) {
     event.preventDefault();

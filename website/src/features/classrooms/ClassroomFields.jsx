@@ -23,9 +23,10 @@ export function TitleField({ form }) {
   );
 }
 
-function ModeOptions({ field, isLocked }) {
+/** With a `lockedMode`, no other mode can be chosen. */
+function ModeOptions({ field, lockedMode }) {
   return (
-    <fieldset disabled={isLocked} className="flex min-w-0 flex-col gap-2">
+    <fieldset className="flex min-w-0 flex-col gap-2">
       <legend className="mb-1.5 text-caption-strong">Type</legend>
       {Object.entries(MODES).map(([mode, { label, description, icon, tone }]) => (
         <label
@@ -41,12 +42,13 @@ function ModeOptions({ field, isLocked }) {
             type="radio"
             name={field.name}
             checked={field.value === mode}
+            disabled={lockedMode !== null && mode !== lockedMode}
             onChange={() => field.onChange(mode)}
             className="size-5 shrink-0"
           />
         </label>
       ))}
-      {isLocked && (
+      {lockedMode !== null && (
         <p className="text-caption text-text-secondary">You can change this after the lesson.</p>
       )}
     </fieldset>
@@ -54,7 +56,7 @@ function ModeOptions({ field, isLocked }) {
 }
 
 /** The fields `title`, `mode` and `inspectionIntervalSec` of `form`. */
-export default function ClassroomFields({ form, isLive = false }) {
+export default function ClassroomFields({ form, lockedMode = null }) {
   const { field: modeField } = useController({ control: form.control, name: 'mode' });
   const savedIntervalSec = form.formState.defaultValues.inspectionIntervalSec;
   const intervalOptions = [...new Set([...INTERVAL_CHOICES_SEC, savedIntervalSec])]
@@ -64,7 +66,7 @@ export default function ClassroomFields({ form, isLive = false }) {
   return (
     <>
       <TitleField form={form} />
-      <ModeOptions field={modeField} isLocked={isLive} />
+      <ModeOptions field={modeField} lockedMode={lockedMode} />
       {modeField.value === 'interactive' && (
         <SelectField
           {...form.register('inspectionIntervalSec', { valueAsNumber: true })}

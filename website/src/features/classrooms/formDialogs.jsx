@@ -63,7 +63,7 @@ export function EditDialog({ classroom, onClose }) {
       onSubmit={submitDetails}
       onClose={onClose}
     >
-      <ClassroomFields form={form} isLive={state === 'live'} />
+      <ClassroomFields form={form} lockedMode={state === 'live' ? mode : null} />
     </FormDialog>
   );
 }
