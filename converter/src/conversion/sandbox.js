@@ -17,7 +17,8 @@ const MAX_FILE_BYTES = 4 * GIB;
 const MAX_OUTPUT_CHARACTERS = 10_000_000;
 const COMMAND_NOT_FOUND_EXIT_CODE = 127;
 
-// Programs, libraries and fonts. Not all of /usr or /etc, where a host may keep its own files.
+// The tools' own programs, libraries and data. LibreOffice draws any linked image that it can open,
+// whatever its settings, so the rest of /usr and /etc stays out.
 const SYSTEM_PATHS = [
   '/bin',
   '/lib',
@@ -25,7 +26,14 @@ const SYSTEM_PATHS = [
   '/usr/bin',
   '/usr/lib',
   '/usr/lib64',
-  '/usr/share',
+  '/usr/share/fontconfig',
+  '/usr/share/fonts',
+  '/usr/share/hyphen',
+  '/usr/share/libexttextcat',
+  '/usr/share/liblangtag',
+  '/usr/share/libreoffice',
+  '/usr/share/libthai',
+  '/usr/share/poppler',
   '/usr/local/share/fonts',
   '/etc/alternatives',
   '/etc/fonts',
