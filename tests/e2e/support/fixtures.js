@@ -46,10 +46,11 @@ export const test = baseTest.extend({
     expect(devices.flatMap(device => device.violations)).toEqual([]);
   },
 
-  /** `joinInBrowser(account, {classRole, ...deviceOptions})` scans, signs in and enters. */
+  /** `joinInBrowser(account, {classRole, clockErrorMs, ...deviceOptions})` scans and enters. */
   joinInBrowser: ({ openDevice, classroom }, provide) =>
-    provide(async (account, { classRole, ...deviceOptions } = {}) => {
+    provide(async (account, { classRole, clockErrorMs, ...deviceOptions } = {}) => {
       const device = await openDevice(deviceOptions);
+      if (clockErrorMs) await device.page.clock.setSystemTime(Date.now() + clockErrorMs);
       await scanClassroom(device, classroom);
       await enterClassroom(device.page, account, classRole);
       return device;

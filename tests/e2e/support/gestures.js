@@ -55,6 +55,11 @@ export function swipeRight(locator) {
   return moveFingers(locator, [createHorizontalPath(0.15, 0.85)]);
 }
 
+/** `fromX` and `toX` are fractions of the element's width. */
+export function dragHorizontally(locator, fromX, toX) {
+  return moveFingers(locator, [createHorizontalPath(fromX, toX)]);
+}
+
 export function dragDown(locator) {
   const fingerPath = { from: { x: 0.5, y: 0.15 }, to: { x: 0.5, y: 0.85 } };
   return moveFingers(locator, [fingerPath], { restDurationMs: REST_DURATION_MS });
