@@ -6,7 +6,7 @@ const createDownloadUrls = defineCallable('createDownloadUrls');
 
 // Long enough to collect the rows that a list mounts over a few frames.
 const BATCH_DELAY_MS = 30;
-export const RENEWAL_RETRY_DELAY_MS = 5_000;
+const RENEWAL_RETRY_DELAY_MS = 5_000;
 
 /** The server refuses a batch as a whole, so a batch holds the keys of one directory only. */
 function getDirectory(key) {

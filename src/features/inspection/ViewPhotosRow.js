@@ -1,8 +1,6 @@
 import { selectCanViewPhotos } from '@chalkbell/client/classroom/inspection/selectors';
-import { Pressable, StyleSheet } from 'react-native';
 
-import { AppText, controlStyles, Icon } from '../../components';
-import { borderWidths, colors, radii, sizes, spacing } from '../../theme';
+import { MenuRow } from '../../components';
 import { useClassroom } from '../classroom/ClassroomContext';
 import { useInspectionView } from './InspectionContext';
 import { useGalleryEntries } from './useGalleryEntries';
@@ -18,36 +16,6 @@ export default function ViewPhotosRow({ onLeave }) {
     setViewName('gallery');
   }
 
-  return (
-    <Pressable
-      role="button"
-      aria-label="View photos"
-      onPress={openGallery}
-      style={({ pressed }) => [styles.row, pressed && controlStyles.flatPressed]}
-    >
-      <Icon name="grid" />
-      <AppText variant="buttonSmall" style={styles.title}>
-        View photos
-      </AppText>
-      <AppText variant="caption" color={colors.textSecondary} isTabular>
-        {`${photoCount} ${photoCount === 1 ? 'photo' : 'photos'}`}
-      </AppText>
-      <Icon name="chevron-right" size={sizes.iconSmall} />
-    </Pressable>
-  );
+  const value = `${photoCount} ${photoCount === 1 ? 'photo' : 'photos'}`;
+  return <MenuRow icon="grid" label="View photos" value={value} onPress={openGallery} />;
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: spacing.sm,
-    backgroundColor: colors.surface,
-    borderWidth: borderWidths.thin,
-    borderColor: colors.divider,
-    borderRadius: radii.medium,
-  },
-  title: { flex: 1 },
-});
