@@ -5,13 +5,14 @@ import { firestore } from '../support/index.js';
 import { UNUSUAL_TEXT_QUIZ, WATER_QUIZ } from '../support/quizzes.js';
 import { storeStudents } from '../support/storeStudents.js';
 import { expect, test } from './support/fixtures.js';
+import { joinAsLead } from './support/joinAsLead.js';
 
 const STUDENT_NAMES = Array.from({ length: 24 }, (_, index) => getStudentName(index));
 const ANSWER_COUNTS = [4, 12, 2, 1];
 const PHONE_ONLY = { viewportNames: ['phone'] };
 
-test("the lead's quiz", async ({ classroom, teacher, joinInBrowser, capture }) => {
-  const { page } = await joinInBrowser(teacher);
+test("the lead's quiz", async ({ classroom, teacher, student, joinInBrowser, capture }) => {
+  const { page } = await joinAsLead({ joinInBrowser, teacher, student });
   const { storeAnswers } = await storeStudents(classroom, STUDENT_NAMES);
   await getButton(page, 'Quiz').tap();
   await getButton(page, 'Start quiz').tap();
@@ -33,8 +34,8 @@ test("the lead's quiz", async ({ classroom, teacher, joinInBrowser, capture }) =
   await capture(page, 'quiz-results', PHONE_ONLY);
 });
 
-test("the lead's check-in", async ({ classroom, teacher, joinInBrowser, capture }) => {
-  const { page } = await joinInBrowser(teacher);
+test("the lead's check-in", async ({ classroom, teacher, student, joinInBrowser, capture }) => {
+  const { page } = await joinAsLead({ joinInBrowser, teacher, student });
   const { storeMarks } = await storeStudents(classroom, STUDENT_NAMES);
   await getButton(page, 'Check-in').tap();
   await page.getByRole('tab', { name: '5 min' }).tap();
