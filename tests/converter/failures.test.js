@@ -66,6 +66,8 @@ const CASES_BY_REASON = {
     'half of a deck': async directory => truncateToHalf(await createDeck(directory, 'odp')),
     'half of a picture': async directory =>
       truncateToHalf(await createWithFfmpeg(directory, 'a.png', ['testsrc=d=0.04'])),
+    'half of a photo': async directory =>
+      truncateToHalf(await createWithFfmpeg(directory, 'a.jpg', ['testsrc=d=0.04'])),
     'half of a video': async directory =>
       truncateToHalf(
         await createWithFfmpeg(

@@ -16,7 +16,17 @@ const FILTER_GRAPH = [
 export async function convertImage(context, format) {
   const sandbox = await createSandbox(context);
   const args = [
-    ...['-v', 'error', '-xerror', '-f', 'image2', '-c:v', DECODER_BY_FORMAT[format]],
+    ...[
+      '-v',
+      'error',
+      '-xerror',
+      '-err_detect',
+      'explode',
+      '-f',
+      'image2',
+      '-c:v',
+      DECODER_BY_FORMAT[format],
+    ],
     ...['-i', SANDBOX_INPUT_PATH, '-filter_complex', FILTER_GRAPH],
     ...['-frames:v', '1', '-q:v', '7', '-map_metadata', '-1', OUTPUT_NAME],
   ];

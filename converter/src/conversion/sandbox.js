@@ -16,6 +16,8 @@ const MAX_MEMORY_BYTES = 3 * GIB;
 const MAX_FILE_BYTES = 4 * GIB;
 const MAX_OUTPUT_CHARACTERS = 10_000_000;
 const COMMAND_NOT_FOUND_EXIT_CODE = 127;
+// 128 + SIGKILL: the host ran out of memory, which another attempt may not.
+const KILLED_EXIT_CODE = 137;
 
 // The tools' own programs, libraries and data. LibreOffice draws any linked image that it can open,
 // whatever its settings, so the rest of /usr and /etc stays out.
@@ -105,7 +107,9 @@ export async function createSandbox({ inputPath, workDirectory, signal }) {
     );
     signal?.throwIfAborted();
     if (result.timedOut) throw new ConversionError(FailureReason.TIMED_OUT, program);
-    if (result.isTerminated) throw new Error(`${program} was killed with ${result.signal}.`);
+    if (result.isTerminated || result.exitCode === KILLED_EXIT_CODE) {
+      throw new Error(`${program} was killed.`);
+    }
     if (result.failed && result.stderr.startsWith('bwrap: ')) {
       throw new ConversionError(FailureReason.MISSING_SANDBOX, result.stderr);
     }
