@@ -45,12 +45,15 @@ function TargetForm({ record, targets, onClose }) {
       onSubmit={copyToTargets}
       onClose={onClose}
     >
-      <fieldset className="min-w-0 divide-y divide-divider">
+      <fieldset className="min-w-0">
         <legend className="mb-1 text-overline text-text-secondary uppercase">
           Your classrooms
         </legend>
         {targets.map(({ roomId, title }) => (
-          <label key={roomId} className="flex min-h-button cursor-pointer items-center gap-3 py-2">
+          <label
+            key={roomId}
+            className="flex min-h-button cursor-pointer items-center gap-3 border-b-thin border-divider py-2 last:border-b-0"
+          >
             <input
               type="checkbox"
               value={roomId}

@@ -1,4 +1,5 @@
 import { deleteCourseware } from '@chalkbell/client/courseware/callables';
+import { isUploadActive } from '@chalkbell/client/courseware/uploadQueue';
 import { watchCourseware } from '@chalkbell/client/courseware/watchCourseware';
 import { CoursewareStatus } from '@chalkbell/functions/shared/courseware';
 import { Trash2 } from 'lucide-react';
@@ -20,7 +21,7 @@ import { useUploads } from './UploadsContext.jsx';
 function summarizeFiles(records, uploads) {
   const pendingStatuses = [CoursewareStatus.QUEUED, CoursewareStatus.CONVERTING];
   const pendingCount = records.filter(({ status }) => pendingStatuses.includes(status)).length;
-  const fileCount = records.length + uploads.length;
+  const fileCount = records.length + uploads.filter(isUploadActive).length;
   if (fileCount === 0) return 'No files yet';
   const summary = `${fileCount} ${fileCount === 1 ? 'file' : 'files'}`;
   return pendingCount > 0 ? `${summary} · ${pendingCount} converting` : summary;

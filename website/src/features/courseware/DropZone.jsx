@@ -34,7 +34,7 @@ export default function DropZone({ onFiles }) {
 
   return (
     <div
-      className={`flex min-h-52 grow flex-col items-center justify-center gap-2 rounded-medium border-regular border-border p-5 text-center text-caption transition-colors duration-toggle ${stateClasses}`}
+      className={`flex min-h-52 grow flex-col items-center justify-center gap-2 rounded-medium border-regular border-border p-5 text-center text-caption text-balance transition-colors duration-toggle ${stateClasses}`}
     >
       <p className="flex items-center gap-2.5 text-heading text-text-primary">
         <CloudUpload aria-hidden className="size-6.5" />

@@ -19,7 +19,7 @@ export default function FileRow({ kind, name, detail, problem, recovery, onOpen,
   const NameTag = onOpen ? 'button' : 'p';
 
   return (
-    <li className="flex items-start gap-3 py-2.5">
+    <li className="flex items-start gap-3 py-2.5 @lg:items-center">
       <IconTile {...tile} />
       <div className="relative flex min-h-touch-target min-w-0 grow flex-col items-start justify-center gap-x-3 gap-y-2 @lg:flex-row @lg:items-center">
         <div className="w-full min-w-0">
@@ -40,7 +40,7 @@ export default function FileRow({ kind, name, detail, problem, recovery, onOpen,
         </div>
         {recovery && <div className="shrink-0">{recovery}</div>}
       </div>
-      <div className="-mr-2 flex shrink-0 items-center @lg:self-center">{children}</div>
+      <div className="-mr-2 flex shrink-0 items-center">{children}</div>
     </li>
   );
 }

@@ -1,10 +1,10 @@
 import { getMediaKey, getPageKey, isMediaKind } from '@chalkbell/functions/shared/courseware';
 import { ErrorReason } from '@chalkbell/functions/shared/errorReasons';
-import { ChevronLeft, ChevronRight } from 'lucide-react';
+import { ChevronLeft, ChevronRight, RotateCw } from 'lucide-react';
 import { useCallback, useState } from 'react';
 
-import { describeCourseware } from '../../appModules.js';
-import { Dialog, ErrorState, IconButton, Spinner } from '../../components/index.js';
+import { describeCourseware, getErrorMessage } from '../../appModules.js';
+import { Button, Dialog, IconButton, Spinner } from '../../components/index.js';
 import { useSubscription } from '../../utils/useSubscription.js';
 import { useFileStore } from './UploadsContext.jsx';
 
@@ -27,8 +27,19 @@ function StoredFile({ as: Tag, fileKey, ...props }) {
   }
 
   if (url.error || hasFailed) {
-    const error = url.error ?? LOAD_ERROR;
-    return <ErrorState title="Couldn’t load the preview" error={error} onRetry={retryLoading} />;
+    return (
+      <div className="flex flex-col items-center gap-3 text-center">
+        <div role="alert">
+          <p className="text-body-strong">Couldn’t load the preview</p>
+          <p className="text-caption text-text-secondary">
+            {getErrorMessage(url.error ?? LOAD_ERROR)}
+          </p>
+        </div>
+        <Button variant="secondary" size="small" icon={RotateCw} onClick={retryLoading}>
+          Try again
+        </Button>
+      </div>
+    );
   }
   if (url.isLoading) {
     return (
