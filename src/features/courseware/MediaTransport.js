@@ -45,8 +45,9 @@ export default function MediaTransport({ playback, setSwipeEnabled }) {
 
   // The thumb stays where it was dropped until the server has answered.
   async function seekTo(targetSec) {
+    setDraggedSec(targetSec);
     await session.seekMedia(targetSec).catch(showErrorToast);
-    setDraggedSec(null);
+    setDraggedSec(current => (current === targetSec ? null : current));
   }
 
   return (
