@@ -82,7 +82,11 @@ service cloud.firestore {
           && getCallerAccount().role == 'teacher';
       }
 
-      allow get: if isParticipant();
+      function canWatch(classroom) {
+        return classroom.mode == 'broadcast' && isInSchool(classroom.schoolId);
+      }
+
+      allow get: if canWatch(resource.data) || isParticipant();
       allow list: if isOwnerOf(resource.data);
 
       match /participants/{uid} {
@@ -134,7 +138,7 @@ service cloud.firestore {
       }
 
       match /feeds/{uid} {
-        allow read: if isParticipant();
+        allow read: if isParticipant() || canWatch(getClassroom());
       }
 
       match /inspectionPhotos/{uid} {

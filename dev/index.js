@@ -8,6 +8,7 @@ import { WebView } from 'react-native-webview';
 import App from '../App.js';
 import { preparePhoneImageFiles } from '../src/features/inspection/phoneImageFiles.js';
 import { createEmulatorBackend } from './emulatorBackend.js';
+import { PORTS } from './environment.js';
 import { browserImageFiles } from './inspection/browserImageFiles.js';
 import { getBrowserMediaServices } from './janus/browserMediaServices.js';
 import { getFakeMediaServices } from './liveMedia/fakeMediaServices.js';
@@ -16,17 +17,15 @@ import IframeWebView from './webView/IframeWebView.js';
 
 const isBrowser = Platform.OS === 'web';
 
-// The emulators run on the computer that serves the bundle.
+// The emulators and the website run on the computer that serves the bundle.
+const host = isBrowser ? window.location.hostname : Constants.expoConfig.hostUri.split(':')[0];
+
 function createBrowserBackend() {
   // Session storage gives each tab its own account.
-  return createEmulatorBackend({
-    host: window.location.hostname,
-    authPersistence: browserSessionPersistence,
-  });
+  return createEmulatorBackend({ host, authPersistence: browserSessionPersistence });
 }
 
 function createPhoneBackend() {
-  const [host] = Constants.expoConfig.hostUri.split(':');
   return createEmulatorBackend({ host, authPersistence: getReactNativePersistence(AsyncStorage) });
 }
 
@@ -38,6 +37,7 @@ function getMediaServices() {
 
 const services = {
   backend: isBrowser ? createBrowserBackend() : createPhoneBackend(),
+  websiteOrigin: `http://${host}:${PORTS.website}`,
   ...getMediaServices(),
   ...(isBrowser ? browserImageFiles : preparePhoneImageFiles()),
   WebView: isBrowser ? IframeWebView : WebView,

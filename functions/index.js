@@ -8,6 +8,7 @@ import { declaredParams, defineString } from 'firebase-functions/params';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { onTaskDispatched } from 'firebase-functions/tasks';
 
+import { getViewerLimit } from './src/broadcast/settings.js';
 import { createFunctions } from './src/createFunctions.js';
 import { createS3FileStoreFromSettings, S3_SECRETS } from './src/files/index.js';
 import { createJanusMediaServerFromSettings, JANUS_SECRETS } from './src/janus/index.js';
@@ -35,6 +36,7 @@ const services = {
   ),
   mediaServer: createJanusMediaServerFromSettings(),
   fileStore: createS3FileStoreFromSettings(),
+  getViewerLimit,
 };
 
 export const {
@@ -54,6 +56,7 @@ export const {
   endClassroom,
   finishLesson,
   getClassroomSummary,
+  getViewerCount,
   joinClassroom,
   leaveClassroom,
   mediaToken,
@@ -71,6 +74,7 @@ export const {
   updateAccount,
   updateClassroom,
   updateClassroomSettings,
+  watchBroadcast,
 } = createFunctions(services);
 
 export const runTask = onTaskDispatched(

@@ -1,4 +1,5 @@
 import { createBackend } from '@chalkbell/client/backend';
+import { createBrowserLiveMedia } from '@chalkbell/client/media/janus/browserWebRtc';
 import { browserSessionPersistence } from 'firebase/auth';
 
 import { readSettings } from './src/config/settings.js';
@@ -14,4 +15,5 @@ renderWebsite({
     authPersistence: browserSessionPersistence,
   }),
   installUrls,
+  createLiveMedia: createBrowserLiveMedia,
 });

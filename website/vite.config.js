@@ -11,4 +11,8 @@ const settingsCheck = {
   },
 };
 
-export default mergeConfig(BASE_CONFIG, { plugins: [settingsCheck] });
+export default mergeConfig(BASE_CONFIG, {
+  plugins: [settingsCheck],
+  // The broadcast's capture page is separate, so that it loads neither React nor Firebase.
+  build: { rolldownOptions: { input: ['index.html', 'capture.html'] } },
+});

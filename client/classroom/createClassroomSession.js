@@ -74,7 +74,7 @@ export function createClassroomSession({
     return hasClosed;
   }
 
-  /** Takes `{classRole, shouldReplaceLead}`. After a rejection it can be called again. */
+  /** Takes `{classRole, mode, shouldReplaceLead}`. After a rejection it can be called again. */
   async function join(options) {
     if (!connection.dispatchEvent(ConnectionEvent.JOIN_REQUESTED)) return;
     try {

@@ -16,10 +16,10 @@ export function createFakeMediaServer(firestore) {
       return { id: randomUUID() };
     },
 
-    async issueToken({ room }) {
+    async issueToken({ room, lifetimeMs = TOKEN_LIFETIME_MS }) {
       const snapshot = await getRoomRef(room).get();
       if (snapshot.get('isDestroyed') !== false) await snapshot.ref.set({ isDestroyed: false });
-      return { lifetimeMs: TOKEN_LIFETIME_MS, mediaRoomId: room.id };
+      return { lifetimeMs, mediaRoomId: room.id };
     },
 
     async createSession(room) {

@@ -19,6 +19,7 @@ export const {
   endClassroom,
   finishLesson,
   getClassroomSummary,
+  getViewerCount,
   joinClassroom,
   leaveClassroom,
   mediaToken,
@@ -36,4 +37,5 @@ export const {
   updateAccount,
   updateClassroom,
   updateClassroomSettings,
+  watchBroadcast,
 } = createFunctions(createDevServices());

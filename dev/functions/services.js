@@ -1,3 +1,4 @@
+import { DEFAULT_VIEWER_LIMIT } from '@chalkbell/functions/shared/broadcast';
 import { handleTask } from '@chalkbell/functions/src/tasks/tasks';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -34,6 +35,7 @@ export function createDevServices() {
     scheduler: createTimerScheduler(task => handleTask(services, task)),
     mediaServer: createMediaServer(firestore),
     fileStore: createDevFileStore(),
+    getViewerLimit: () => DEFAULT_VIEWER_LIMIT,
   };
   return services;
 }

@@ -1,8 +1,11 @@
+import { createPageCapture } from '@chalkbell/client/broadcast/capture/createPageCapture';
+import { getBrowserWebRtc } from '@chalkbell/client/media/janus/browserWebRtc';
 import { createJanusLiveMedia } from '@chalkbell/client/media/janus/janusLiveMedia';
 
+import BrowserCapturePreview from '../broadcast/BrowserCapturePreview.js';
 import BrowserVideoStill from '../inspection/BrowserVideoStill.js';
 import BrowserVideoView from './BrowserVideoView.js';
-import { browserAudioOutput, getBrowserWebRtc } from './browserWebRtc.js';
+import { browserAudioOutput } from './browserWebRtc.js';
 
 export function getBrowserMediaServices() {
   const webrtc = getBrowserWebRtc();
@@ -11,5 +14,7 @@ export function getBrowserMediaServices() {
       createJanusLiveMedia({ ...feedActions, webrtc, audioOutput: browserAudioOutput }),
     VideoView: BrowserVideoView,
     VideoStill: BrowserVideoStill,
+    createBroadcastCapture: createPageCapture,
+    BroadcastPreview: BrowserCapturePreview,
   };
 }

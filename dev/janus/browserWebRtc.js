@@ -1,12 +1,3 @@
-export function getBrowserWebRtc() {
-  return {
-    WebSocket,
-    RTCPeerConnection,
-    MediaStream,
-    getUserMedia: constraints => navigator.mediaDevices.getUserMedia(constraints),
-  };
-}
-
 /** Unlike a phone, a browser plays a remote track only through a media element. */
 export const browserAudioOutput = {
   play(stream) {

@@ -1,3 +1,5 @@
+import { createFakeCapture } from '../broadcast/createFakeCapture.js';
+import FakeCapturePreview from '../broadcast/FakeCapturePreview.js';
 import FakeVideoStill from '../inspection/FakeVideoStill.js';
 import { createFakeLiveMedia } from './createFakeLiveMedia.js';
 import FakeVideoView from './FakeVideoView.js';
@@ -9,5 +11,7 @@ export function getFakeMediaServices() {
       createFakeLiveMedia({ ...feedActions, audioOutput: toneOutput }),
     VideoView: FakeVideoView,
     VideoStill: FakeVideoStill,
+    createBroadcastCapture: createFakeCapture,
+    BroadcastPreview: FakeCapturePreview,
   };
 }

@@ -10,10 +10,13 @@ const VITE_OPTIONS = {
   logLevel: 'warn',
 };
 
+const defineMedia = media => ({ 'import.meta.env.MEDIA': JSON.stringify(media) });
+
 /** Serves the website's dev entry on `host`, with hot reload. */
-export async function startWebsite({ addCleanup }, { host }) {
+export async function startWebsite({ addCleanup }, { host, media }) {
   const server = await createServer({
     ...VITE_OPTIONS,
+    define: defineMedia(media),
     clearScreen: false,
     server: { host, port: PORTS.website, strictPort: true },
   });
@@ -21,7 +24,11 @@ export async function startWebsite({ addCleanup }, { host }) {
   await server.listen();
 }
 
-/** Writes a static build of the website's dev entry. */
+/** Writes a static build of the website's dev entry, with the same media as the app's export. */
 export async function buildWebsite(outputDirectory) {
-  await build({ ...VITE_OPTIONS, build: { outDir: outputDirectory, emptyOutDir: false } });
+  await build({
+    ...VITE_OPTIONS,
+    define: defineMedia(process.env.EXPO_PUBLIC_MEDIA ?? 'fake'),
+    build: { outDir: outputDirectory, emptyOutDir: false },
+  });
 }

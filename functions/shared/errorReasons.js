@@ -15,6 +15,7 @@ export const ErrorReason = Object.freeze({
   COURSEWARE_NOT_FOUND: 'courseware-not-found',
   FILE_ACCESS_DENIED: 'file-access-denied',
   INSPECTION_OFF: 'inspection-off',
+  INTERACTIVE_CLASSROOM: 'interactive-classroom',
   INVALID_INPUT: 'invalid-input',
   INVALID_OFFER: 'invalid-offer',
   LEAD_REQUIRED: 'lead-required',
@@ -40,6 +41,7 @@ export const ErrorReason = Object.freeze({
   WRONG_CREDENTIALS: 'wrong-credentials',
 
   // Raised by the client only.
+  BROADCAST_TAKEN_OVER: 'broadcast-taken-over',
   CAPTURE_FAILED: 'capture-failed',
   FILE_UNAVAILABLE: 'file-unavailable',
   NETWORK_UNAVAILABLE: 'network-unavailable',

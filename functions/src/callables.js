@@ -1,6 +1,7 @@
 export { changePassword } from './accounts/changePassword.js';
 export { schoolSignIn } from './accounts/schoolSignIn.js';
 export { closeCheckIn, closeQuiz, startCheckIn, startQuiz } from './activities/callables.js';
+export { getViewerCount, watchBroadcast } from './broadcast/viewerCallables.js';
 export { createClassroom, duplicateClassroom } from './classrooms/creationCallables.js';
 export { deleteClassroom } from './classrooms/deleteClassroom.js';
 export { endClassroom } from './classrooms/endClassroom.js';

@@ -5,7 +5,7 @@ import { handleCall } from './calls/handleCall.js';
 
 /**
  * Returns one Cloud Function per export of callables.js, by name.
- * `services` is `{firestore, auth, scheduler, mediaServer, fileStore}`.
+ * `services` is `{firestore, auth, scheduler, mediaServer, fileStore, getViewerLimit}`.
  */
 export function createFunctions(services) {
   return Object.fromEntries(

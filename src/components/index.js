@@ -2,6 +2,7 @@ export { showToast } from '../utils/toast';
 export { default as AppText } from './AppText';
 export { default as Avatar } from './Avatar';
 export { default as Badge } from './Badge';
+export { default as Banner } from './Banner';
 export { default as BellShape } from './BellShape';
 export { default as Button } from './Button';
 export { default as Card } from './Card';

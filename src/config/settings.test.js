@@ -5,6 +5,7 @@ const VARIABLES = {
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'project',
   EXPO_PUBLIC_FIREBASE_APP_ID: 'app',
   EXPO_PUBLIC_FUNCTIONS_REGION: 'europe-west1',
+  EXPO_PUBLIC_WEBSITE_URL: 'https://Class.School.example/',
 };
 
 beforeEach(() => Object.assign(process.env, VARIABLES));
@@ -14,8 +15,17 @@ test('reads the backend settings from the environment', () => {
   expect(readSettings()).toEqual({
     firebaseConfig: { apiKey: 'key', projectId: 'project', appId: 'app' },
     functionsRegion: 'europe-west1',
+    websiteOrigin: 'https://class.school.example',
   });
 });
+
+test.each(['http://school.example', 'https://school.example/class', 'school.example'])(
+  'rejects the website address %s',
+  url => {
+    process.env.EXPO_PUBLIC_WEBSITE_URL = url;
+    expect(readSettings).toThrow('EXPO_PUBLIC_WEBSITE_URL must be an HTTPS address');
+  }
+);
 
 test('names every variable that is missing or blank', () => {
   delete process.env.EXPO_PUBLIC_FIREBASE_API_KEY;

@@ -66,10 +66,10 @@ describe('scanning', () => {
     expect(await screen.findByText('Broadcast is watched on the web')).toBeOnTheScreen();
   });
 
-  test('tells a teacher that broadcasting is not available', async () => {
+  test('takes a teacher to the preview of a broadcast', async () => {
     await launchApp({ account: teacher });
     await scanClassroom(broadcast);
-    expect(await screen.findByText('Broadcasting isn’t available yet')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Go live' })).toBeOnTheScreen();
   });
 
   test('takes a signed-in student straight into the classroom', async () => {

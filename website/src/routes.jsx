@@ -11,6 +11,7 @@ import JoinPage from './pages/JoinPage.jsx';
 import NotFoundPage from './pages/NotFoundPage.jsx';
 import PasswordPage from './pages/PasswordPage.jsx';
 import SignInPage from './pages/SignInPage.jsx';
+import WatchPage from './pages/WatchPage.jsx';
 import { RequireAccount, RequireSchoolAdmin, RequireTeacher } from './session/guards.jsx';
 
 const TEACHER_ROUTES = [
@@ -66,7 +67,10 @@ export const ROUTES = [
       { path: 'join/:code', Component: JoinPage },
       {
         Component: RequireAccount,
-        children: [{ Component: SignedInRoot, children: SIGNED_IN_ROUTES }],
+        children: [
+          { path: 'watch/:code', Component: WatchPage },
+          { Component: SignedInRoot, children: SIGNED_IN_ROUTES },
+        ],
       },
       { path: '*', Component: NotFoundPage },
     ],

@@ -37,8 +37,8 @@ export function createPresence(context, { onLoss, onRejoin, onDismissal }) {
     return response;
   }
 
-  function join({ classRole, shouldReplaceLead = false }) {
-    joinRequest = requestJoin({ classRole, shouldReplaceLead });
+  function join({ classRole, mode = 'interactive', shouldReplaceLead = false }) {
+    joinRequest = requestJoin({ classRole, mode, shouldReplaceLead });
     return joinRequest;
   }
 

@@ -10,7 +10,11 @@ const RENEWAL_RETRY_DELAY_MS = 10_000;
  * One connection of `liveMedia` to the media server, with its token renewed at half its lifetime.
  * `opening` resolves when the link is open.
  */
-export function openMediaLink({ backend, roomId, sessionId }, liveMedia) {
+export function openMediaLink(
+  { backend, roomId, sessionId },
+  liveMedia,
+  requestToken = () => requestMediaToken(backend, { roomId, sessionId })
+) {
   let isClosed = false;
   let renewalTimer = null;
 
@@ -20,7 +24,7 @@ export function openMediaLink({ backend, roomId, sessionId }, liveMedia) {
 
   async function renewToken() {
     try {
-      const token = await requestMediaToken(backend, { roomId, sessionId });
+      const token = await requestToken();
       if (!isClosed) liveMedia.renewToken(token);
       scheduleRenewal(token.lifetimeMs / 2);
     } catch (error) {
@@ -30,7 +34,7 @@ export function openMediaLink({ backend, roomId, sessionId }, liveMedia) {
   }
 
   async function joinWithToken() {
-    const token = await requestMediaToken(backend, { roomId, sessionId });
+    const token = await requestToken();
     if (isClosed) return;
     await liveMedia.join(roomId, token);
     scheduleRenewal(token.lifetimeMs / 2);

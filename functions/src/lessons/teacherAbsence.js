@@ -1,17 +1,21 @@
+import { BROADCASTER_ABSENCE_TIMEOUT_MS } from '../../shared/broadcast.js';
 import { TEACHER_ABSENCE_TIMEOUT_MS } from '../../shared/limits.js';
 import { getClassroomRefs } from '../references.js';
 import { closeLesson } from './lessonLifecycle.js';
 
+// A broadcaster who was taken over is an observer until they leave, and keeps nothing live.
+const BROADCAST_POLICY = { timeoutMs: BROADCASTER_ABSENCE_TIMEOUT_MS, classRoles: ['lead'] };
+const CLASS_POLICY = { timeoutMs: TEACHER_ABSENCE_TIMEOUT_MS, classRoles: ['lead', 'observer'] };
+
 /** `runQuery` resolves a query to its snapshot, inside or outside a transaction. */
 async function hasTeacherAbsenceTimedOut(runQuery, refs, classroom) {
-  const isTimedOut = timestamp => timestamp.toMillis() + TEACHER_ABSENCE_TIMEOUT_MS <= Date.now();
+  const { timeoutMs, classRoles } =
+    classroom.mode === 'broadcast' ? BROADCAST_POLICY : CLASS_POLICY;
+  const isTimedOut = timestamp => timestamp.toMillis() + timeoutMs <= Date.now();
   if (classroom.state !== 'live' || !isTimedOut(classroom.startedAt)) return false;
 
   const connectedTeachers = await runQuery(
-    refs.participants
-      .where('connected', '==', true)
-      .where('classRole', 'in', ['lead', 'observer'])
-      .limit(1)
+    refs.participants.where('connected', '==', true).where('classRole', 'in', classRoles).limit(1)
   );
   if (!connectedTeachers.empty) return false;
 
@@ -23,7 +27,7 @@ async function hasTeacherAbsenceTimedOut(runQuery, refs, classroom) {
     .every(interval => isTimedOut(interval.endedAt));
 }
 
-/** Finishes a live lesson that has had no teacher connected for TEACHER_ABSENCE_TIMEOUT_MS. */
+/** Finishes a live lesson that has had no teacher connected for its mode's timeout. */
 export async function finishLessonIfAbandoned(services, roomId) {
   const refs = getClassroomRefs(services.firestore, roomId);
 

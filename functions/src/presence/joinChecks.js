@@ -8,8 +8,15 @@ export function requireJoinable(classroom, caller) {
   if (classroom.state === 'ended') {
     throw new Refusal(ErrorReason.CLASSROOM_ENDED, 'The classroom has ended.');
   }
-  if (classroom.mode === 'broadcast') {
-    throw new Refusal(ErrorReason.BROADCAST_CLASSROOM, 'A broadcast classroom cannot be joined.');
+}
+
+/** `mode` is what the caller expects. A broadcast's only participant is its broadcaster, the lead. */
+export function requireMode(classroom, { mode, classRole }) {
+  if (classroom.mode === 'broadcast' && (mode !== 'broadcast' || classRole !== 'lead')) {
+    throw new Refusal(ErrorReason.BROADCAST_CLASSROOM, 'A broadcast admits only its broadcaster.');
+  }
+  if (classroom.mode !== 'broadcast' && mode === 'broadcast') {
+    throw new Refusal(ErrorReason.INTERACTIVE_CLASSROOM, 'The classroom is not a broadcast.');
   }
 }
 

@@ -15,6 +15,7 @@ import {
   requireCapacity,
   requireClassRole,
   requireJoinable,
+  requireMode,
   requireResumable,
 } from './joinChecks.js';
 import { demoteLead, readOtherLead } from './lead.js';
@@ -88,6 +89,7 @@ async function join(transaction, refs, input, caller) {
   ]);
   requireJoinable(presence.classroom, caller);
   if (resumeLessonId) requireResumable(presence, input, caller);
+  else requireMode(presence.classroom, input);
   requireCapacity(presence, countSnapshot.data().count, caller);
 
   // A first join that is retried after a lost response must not take the lead a second time.
@@ -107,6 +109,7 @@ export const joinClassroom = {
     sessionSchema.extend({ resumeLessonId: idSchema }),
     sessionSchema.extend({
       classRole: z.enum(['lead', 'observer', 'student']),
+      mode: z.enum(['interactive', 'broadcast']).nullish(),
       shouldReplaceLead: z.boolean().nullish(),
       resumeLessonId: z.null().optional(),
     }),

@@ -1,3 +1,4 @@
+import { finishBroadcast } from '../broadcast/finishBroadcast.js';
 import { sessionSchema } from '../calls/schemas.js';
 import { isCurrentSession } from '../classrooms/access.js';
 import { destroyCutSessions } from '../media/mediaSessions.js';
@@ -10,14 +11,19 @@ export const leaveClassroom = {
   async handle(services, { roomId, sessionId }, caller) {
     const refs = getClassroomRefs(services.firestore, roomId);
 
-    const hasCutFeed = await services.firestore.runTransaction(async transaction => {
-      const presence = await readPresence(transaction, refs, caller.id);
-      if (!isCurrentSession(presence.participant, sessionId, caller)) return false;
+    const presence = await services.firestore.runTransaction(async transaction => {
+      const result = await readPresence(transaction, refs, caller.id);
+      if (!isCurrentSession(result.participant, sessionId, caller)) return null;
 
-      await removeParticipant(transaction, refs, presence);
-      return presence.feed !== undefined;
+      await removeParticipant(transaction, refs, result);
+      return result;
     });
+    if (!presence) return;
 
-    if (hasCutFeed) await destroyCutSessions(services, roomId);
+    const { mode, leadTeacherId, lessonId } = presence.classroom;
+    if (presence.feed) await destroyCutSessions(services, roomId);
+    if (mode === 'broadcast' && leadTeacherId === caller.id) {
+      await finishBroadcast(services, { roomId, lessonId });
+    }
   },
 };

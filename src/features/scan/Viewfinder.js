@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components';
 import { colors, radii, spacing } from '../../theme';
 import { useIsForeground } from '../../utils/useIsForeground';
+import WatchButton from '../broadcast/WatchButton';
 import { INVALID_CODE_NOTICE } from '../joining/joinSteps';
 import CameraUnavailable from './CameraUnavailable';
 import ScanFrame from './ScanFrame';
@@ -71,6 +72,7 @@ export default function Viewfinder({ notice, isLoading, isPaused, onScan, style 
       {(shownNotice || canRetry) && (
         <View style={styles.footer}>
           {shownNotice && <ScanPill message={shownNotice.message} tone={shownNotice.tone} />}
+          {shownNotice?.watchRoomId && <WatchButton roomId={shownNotice.watchRoomId} />}
           {canRetry && (
             <Button
               variant="secondary"

@@ -77,6 +77,7 @@ export const appState = {
 
 export const expoLinking = {
   openSettings: jest.fn(async () => {}),
+  openURL: jest.fn(async () => true),
   getLinkingURL: () => deviceState.getState().launchUrl,
   clearInitialURL: () => deviceState.setState({ launchUrl: null }),
   addEventListener: (type, listener) => ({ remove: linkEvents.on(type, listener) }),

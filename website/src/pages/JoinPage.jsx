@@ -4,13 +4,14 @@ import { useParams } from 'react-router';
 
 import { getErrorMessage } from '../appModules.js';
 import { Button, Card, Spinner } from '../components/index.js';
+import BroadcastInvitation from '../features/broadcast/BroadcastInvitation.jsx';
 import Invitation from '../features/invitation/Invitation.jsx';
 import RoomCodeForm from '../features/invitation/RoomCodeForm.jsx';
 import { useClassroomSummary } from '../features/invitation/useClassroomSummary.js';
 import PublicLayout from '../layout/PublicLayout.jsx';
 import PublicMessage from '../layout/PublicMessage.jsx';
 
-function JoinContent({ isLoading, data: summary, error, retry }) {
+export function JoinContent({ isLoading, data: summary, error, retry }) {
   if (isLoading) {
     return (
       <Card isRaised role="status" className="flex flex-col items-center gap-4 px-8 py-28">
@@ -57,6 +58,7 @@ function JoinContent({ isLoading, data: summary, error, retry }) {
       </PublicMessage>
     );
   }
+  if (summary.mode === 'broadcast') return <BroadcastInvitation summary={summary} />;
   return <Invitation summary={summary} />;
 }
 
