@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import BroadcastScreen from '../screens/BroadcastScreen';
 import ClassroomScreen from '../screens/ClassroomScreen';
 import RoleChoiceScreen from '../screens/RoleChoiceScreen';
 import RoomCodeScreen from '../screens/RoomCodeScreen';
@@ -41,6 +42,11 @@ export default function RootNavigator({ onReady }) {
         <Stack.Screen
           name="Classroom"
           component={ClassroomScreen}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen
+          name="Broadcast"
+          component={BroadcastScreen}
           options={{ gestureEnabled: false }}
         />
       </Stack.Navigator>

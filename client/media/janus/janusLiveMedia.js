@@ -10,7 +10,7 @@ const MICROPHONE_CONSTRAINTS = {
 // WebRTC drops the third simulcast layer below 960 x 540.
 const CAMERA_CONSTRAINTS = { width: 1280, height: 720, frameRate: 24 };
 
-function createDevices(webrtc) {
+export function createDevices(webrtc) {
   return {
     open(kind, facing) {
       return webrtc.getUserMedia(
@@ -29,12 +29,13 @@ function createDevices(webrtc) {
 /**
  * LiveMedia on Janus VideoRoom. Every source is a MediaStream with one track. `webrtc` has
  * `WebSocket`, `RTCPeerConnection`, `MediaStream` and `getUserMedia`, and where streams hold native
- * memory, `releaseLocalStream` and `releaseRemoteStream`.
+ * memory, `releaseLocalStream` and `releaseRemoteStream`. `devices` replaces the microphone and
+ * the camera.
  */
-export function createJanusLiveMedia({ webrtc, ...dependencies }) {
+export function createJanusLiveMedia({ webrtc, devices = createDevices(webrtc), ...dependencies }) {
   return createLiveMedia({
     ...dependencies,
-    devices: createDevices(webrtc),
+    devices,
     createLink: (token, listeners) => createJanusLink({ webrtc, token, listeners }),
   });
 }

@@ -86,7 +86,7 @@ export function createJanusMediaServer({
     throw new AggregateError(errors, `None of the ${hosts.length} Janus hosts is reachable.`);
   }
 
-  async function issueToken({ room, participantId }) {
+  async function issueToken({ room, participantId, lifetimeMs = tokenLifetimeMs }) {
     const creation = getApi(room).sendRoomRequest({
       ...ROOM_SETTINGS,
       request: 'create',
@@ -99,10 +99,10 @@ export function createJanusMediaServer({
     await ignoreJanusError(JanusErrorCode.ROOM_EXISTS, creation);
 
     const { socketUrl, turnUrls } = getHost(room.hostName);
-    const expirySec = getExpirySec(tokenLifetimeMs);
+    const expirySec = getExpirySec(lifetimeMs);
     const turnCredentials = createTurnCredentials(turnSecret, participantId, expirySec);
     return {
-      lifetimeMs: tokenLifetimeMs,
+      lifetimeMs,
       socketUrl,
       mediaRoomId: room.id,
       sessionToken: createSessionToken(tokenSecret, expirySec),

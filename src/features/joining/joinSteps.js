@@ -8,15 +8,12 @@ const TRANSIENT_REASONS = [
   ErrorReason.UNKNOWN,
 ];
 
-/** A notice is `{message, tone, isFinal}`. `isFinal` means that trying the code again cannot help. */
+/**
+ * A notice is `{message, tone, isFinal}`. `isFinal` means that trying the code again cannot help. With
+ * `watchRoomId`, Scan offers to open that broadcast in the browser.
+ */
 export const INVALID_CODE_NOTICE = {
   message: 'Not a classroom code',
-  tone: 'error',
-  isFinal: true,
-};
-
-const BROADCAST_UNAVAILABLE_NOTICE = {
-  message: 'Broadcasting isn’t available yet',
   tone: 'error',
   isFinal: true,
 };
@@ -39,8 +36,9 @@ export function getJoinStep({ summary, account }) {
 
   const isTeacher = account.role === 'teacher';
   if (summary.mode === 'broadcast') {
-    const studentNotice = createErrorNotice({ reason: ErrorReason.BROADCAST_CLASSROOM });
-    return { notice: isTeacher ? BROADCAST_UNAVAILABLE_NOTICE : studentNotice };
+    if (isTeacher) return { route: { name: 'Broadcast', params: { summary } } };
+    const notice = createErrorNotice({ reason: ErrorReason.BROADCAST_CLASSROOM });
+    return { notice: { ...notice, watchRoomId: summary.roomId } };
   }
   if (isTeacher) return { route: { name: 'RoleChoice', params: { summary } } };
 

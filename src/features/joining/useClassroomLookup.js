@@ -35,7 +35,8 @@ export function useClassroomLookup({ onNotice }) {
     if (requestId !== latestRequestId.current) return;
 
     setPendingRoomId(null);
-    if (step.notice) {
+    // Only Scan can offer to open the viewer.
+    if (step.notice && !step.notice.watchRoomId) {
       playErrorHaptic();
       onNotice(step.notice, roomId);
     } else {

@@ -5,6 +5,8 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { showToast } from '../../components';
 
+const CLASS_ROUTE_NAMES = ['Broadcast', 'Classroom'];
+
 /**
  * For the Scan screen, which is always mounted. A `chalkbell://join/<code>` link returns to Scan and
  * calls `onJoinLink(roomId)`, with null for a malformed code. It never closes a running class.
@@ -19,7 +21,7 @@ export function useJoinLinks(onJoinLink) {
 
     const roomId = parseRoomCode(url);
     const { routes } = navigation.getState();
-    const classroomRoute = routes.find(route => route.name === 'Classroom');
+    const classroomRoute = routes.find(route => CLASS_ROUTE_NAMES.includes(route.name));
     if (!classroomRoute) {
       if (routes.length > 1) navigation.popToTop();
       onJoinLink(roomId);

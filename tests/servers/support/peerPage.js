@@ -1,6 +1,7 @@
+import { getBrowserWebRtc } from '@chalkbell/client/media/janus/browserWebRtc';
 import { createJanusLiveMedia } from '@chalkbell/client/media/janus/janusLiveMedia';
 
-import { browserAudioOutput, getBrowserWebRtc } from '../../../dev/janus/browserWebRtc.js';
+import { browserAudioOutput } from '../../../dev/janus/browserWebRtc.js';
 import { createFakeLiveMedia } from '../../../dev/liveMedia/createFakeLiveMedia.js';
 
 function createJanusPeer(feedActions) {
