@@ -56,6 +56,7 @@ export function createClassroomStore({ accountId }) {
     remoteVideos: {},
     speakingIds: [],
     mediaQuality: 'good',
+    closedLinkCount: 0,
   }));
 }
 

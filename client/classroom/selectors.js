@@ -1,3 +1,5 @@
+import { ConnectionState } from './connection/connectionMachine.js';
+
 const STAGES_BY_RANK = ['none', 'voice', 'video'];
 
 export function getLowerStage(firstStage, secondStage) {
@@ -35,6 +37,10 @@ export function selectOwnStage(state) {
   return selectIsLead(state) ? 'video' : getLowerStage(state.self.stage, state.acceptedStage);
 }
 
+export function selectIsStudentOnStage(state) {
+  return !selectIsLead(state) && selectOwnStage(state) !== 'none';
+}
+
 /** The options for `LiveMedia.publish`, or null when nothing may be captured. */
 export function selectPublication(state) {
   const stage = selectOwnStage(state);
@@ -44,6 +50,13 @@ export function selectPublication(state) {
   const video = state.permissions.hasCameraAccess && stage === 'video';
   if (!audio && !video) return null;
 
-  const { facing, isMuted, isCameraOff } = state;
-  return { audio, video, facing, isMuted, isCameraOff };
+  // The media link can outlast an outage, while the overlay says that the connection has dropped.
+  const isWithheld = !selectIsLead(state) && state.connectionState !== ConnectionState.CONNECTED;
+  return {
+    audio,
+    video,
+    facing: state.facing,
+    isMuted: state.isMuted || isWithheld,
+    isCameraOff: state.isCameraOff || isWithheld,
+  };
 }

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 export const ServicesContext = createContext(null);
 
-/** Returns what the entry point handed to App: `{backend, createLiveMedia, VideoView}`. */
+/** Returns the `services` that the entry point handed to App. */
 export function useServices() {
   return use(ServicesContext);
 }

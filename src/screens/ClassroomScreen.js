@@ -11,9 +11,9 @@ import PhotoInspection from '../features/inspection/PhotoInspection';
 export default function ClassroomScreen({ route }) {
   const { session, joinError, retryJoin, switchAccount } = useClassroomVisit(route.params);
   const hasLoaded = useStore(session.store, state => Boolean(state.classroom && state.self));
-  const connectionState = useStore(session.store, state => state.connectionState);
+  const closedLinkCount = useStore(session.store, state => state.closedLinkCount);
   // Closing the media link clears the phone's keep-awake flag. A new tag sets it again.
-  useKeepAwake(`classroom-${connectionState}`, { suppressDeactivateWarnings: true });
+  useKeepAwake(`classroom-${closedLinkCount}`, { suppressDeactivateWarnings: true });
 
   return (
     <ClassroomContext value={session}>

@@ -1,7 +1,9 @@
 import { logError } from '@chalkbell/client/logger';
-import { DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native';
+import CallKeep from 'react-native-callkeep';
 import InCallManager from 'react-native-incall-manager';
 
+const CALL_POLL_INTERVAL_MS = 1_000;
 const FOCUS_RETRY_INTERVAL_MS = 2_000;
 const ANDROID_12_API_LEVEL = 31;
 
@@ -18,19 +20,38 @@ function startRouting() {
   InCallManager.start({ media: 'video' });
 }
 
-/** Neither library reports an interruption on iOS, where the system itself stops the microphone. */
-function startIosSession() {
+/** iOS sends JavaScript no event for another app's call, so this polls CallKit's list of calls. */
+function startIosSession(onInterruptionChange) {
+  let isActive = true;
+
+  async function checkForCall() {
+    const calls = await CallKeep.getCalls();
+    const hasCall = calls.some(call => !call.hasEnded && (call.hasConnected || call.outgoing));
+    if (isActive) onInterruptionChange(hasCall);
+  }
+
   startRouting();
-  return () => InCallManager.stop();
+  const pollTimer = setInterval(
+    () => checkForCall().catch(error => logError('Listing the phone calls failed', error)),
+    CALL_POLL_INTERVAL_MS
+  );
+
+  return () => {
+    isActive = false;
+    clearInterval(pollTimer);
+    InCallManager.stop();
+  };
 }
 
 function startAndroidSession(onInterruptionChange, requestBluetoothPermission) {
   let isActive = true;
+  let hasLostFocus = false;
   let retryTimer;
 
   const focusSubscription = DeviceEventEmitter.addListener(
     'onAudioFocusChange',
     ({ eventText }) => {
+      if (eventText === 'AUDIOFOCUS_LOSS') hasLostFocus = true;
       const isInterrupted = IS_INTERRUPTED_BY_FOCUS_EVENT.get(eventText);
       if (isInterrupted !== undefined) onInterruptionChange(isInterrupted);
     }
@@ -43,6 +64,15 @@ function startAndroidSession(onInterruptionChange, requestBluetoothPermission) {
     onInterruptionChange(!isGranted);
     if (!isGranted) retryTimer = setTimeout(requestFocus, FOCUS_RETRY_INTERVAL_MS);
   }
+
+  // Without the focus, no later call is reported.
+  const appStateSubscription = AppState.addEventListener('change', appState => {
+    if (appState !== 'active' || !hasLostFocus) return;
+    hasLostFocus = false;
+    // InCallManager skips a request while it believes that it holds the focus.
+    InCallManager.abandonAudioFocus();
+    requestFocus().catch(error => logError('Audio focus', error));
+  });
 
   // InCallManager looks for Bluetooth headsets only if it has the permission when it starts.
   async function startAfterPermission() {
@@ -58,6 +88,7 @@ function startAndroidSession(onInterruptionChange, requestBluetoothPermission) {
     isActive = false;
     clearTimeout(retryTimer);
     focusSubscription.remove();
+    appStateSubscription.remove();
     InCallManager.abandonAudioFocus();
     InCallManager.stop();
   };
@@ -67,8 +98,7 @@ function startAndroidSession(onInterruptionChange, requestBluetoothPermission) {
 export function createPhoneAudioSession() {
   let bluetoothRequest;
 
-  // The system's dialog puts the app in the background, and returning starts the session again.
-  // Asking on each start would therefore loop after a refusal.
+  // Each reconnect starts the session again, and must not ask again after a refusal.
   function requestBluetoothPermission() {
     if (Platform.Version < ANDROID_12_API_LEVEL) return undefined;
     bluetoothRequest ??= PermissionsAndroid.request(
@@ -81,6 +111,6 @@ export function createPhoneAudioSession() {
     start: onInterruptionChange =>
       Platform.OS === 'android'
         ? startAndroidSession(onInterruptionChange, requestBluetoothPermission)
-        : startIosSession(),
+        : startIosSession(onInterruptionChange),
   };
 }

@@ -1,6 +1,7 @@
 import { DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native';
 
-import { inCallModule } from '../../tests/native/support/nativeMedia';
+import { setDevice } from '../../tests/native/support/device';
+import { callKeepModule, inCallModule } from '../../tests/native/support/nativeMedia';
 import { createPhoneAudioSession } from './phoneAudioSession';
 
 const onInterruptionChange = jest.fn();
@@ -39,6 +40,24 @@ test('stopping restores the audio mode', async () => {
   expect(inCallModule.stop).toHaveBeenCalledTimes(1);
 });
 
+if (Platform.OS === 'ios') {
+  describe('on iOS', () => {
+    test('an answered call is an interruption until it ends', async () => {
+      callKeepModule.getCalls.mockResolvedValueOnce([{ hasConnected: true, hasEnded: false }]);
+      await startSession();
+      await jest.advanceTimersByTimeAsync(2_000);
+      expect(onInterruptionChange.mock.calls).toEqual([[true], [false]]);
+    });
+
+    test('a call that only rings is not an interruption', async () => {
+      callKeepModule.getCalls.mockResolvedValueOnce([{ hasConnected: false, outgoing: false }]);
+      await startSession();
+      await jest.advanceTimersByTimeAsync(1_000);
+      expect(onInterruptionChange.mock.calls).toEqual([[false]]);
+    });
+  });
+}
+
 // iOS has neither audio focus nor a Bluetooth permission for headsets.
 if (Platform.OS === 'android') {
   describe('on Android', () => {
@@ -63,6 +82,14 @@ if (Platform.OS === 'android') {
       await startSession();
       await jest.advanceTimersByTimeAsync(2_000);
       expect(onInterruptionChange.mock.calls).toEqual([[true], [false]]);
+    });
+
+    test('a focus that a media app took is requested again in the foreground', async () => {
+      await startSession();
+      await setDevice({ appState: 'background' });
+      emitFocusChange('AUDIOFOCUS_LOSS');
+      await setDevice({ appState: 'active' });
+      expect(inCallModule.requestAudioFocusJS).toHaveBeenCalledTimes(2);
     });
 
     test('asks for the Bluetooth permission only once', async () => {

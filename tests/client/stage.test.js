@@ -1,4 +1,5 @@
 import { STAGE_NOTICE_DURATION_MS } from '@chalkbell/functions/shared/limits';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
 import { waitUntil } from '../support/index.js';
 import {
@@ -81,6 +82,32 @@ describe('going on stage', () => {
     });
   });
 
+  test('a grant made in the background gets a notice even if it arrives afterwards', async () => {
+    const { lead, joinStudent } = await startLesson();
+    const student = await joinStudent();
+    await student.raiseHand();
+    student.setInBackground(true);
+    await disableNetwork(student.backend.firestore);
+    await lead.setParticipantStage(student.id, 'video');
+    await lead.updateSettings({ chatAllowed: false });
+    student.setInBackground(false);
+    await enableNetwork(student.backend.firestore);
+    await student.waitForState(state => state.self.stage === 'video');
+    expect(student.getState().acceptedStage).toBe('none');
+  });
+
+  test('a removal and a new grant during an outage get a notice', async () => {
+    const { lead, joinStudent } = await startLesson();
+    const student = await joinStudent();
+    await bringOnStage(lead, student, 'video');
+    await disableNetwork(student.backend.firestore);
+    await lead.setParticipantStage(student.id, 'none');
+    await lead.setParticipantStage(student.id, 'video');
+    await enableNetwork(student.backend.firestore);
+    await student.waitForState(state => state.stageNotice);
+    expect(student.getState().acceptedStage).toBe('none');
+  });
+
   test('moving from voice to video needs a notice', async () => {
     const { lead, joinStudent } = await startLesson();
     const student = await joinStudent();
@@ -109,6 +136,15 @@ describe('stopping capture', () => {
     await new Promise(setImmediate);
     expect(student.media.getCapture()).toEqual(NO_CAPTURE);
     await request;
+  });
+
+  test('a student on stage captures nothing while reconnecting', async () => {
+    const { lead, joinStudent } = await startLesson();
+    const student = await joinStudent();
+    await bringOnStage(lead, student, 'video');
+    student.setOnline(false);
+    await new Promise(setImmediate);
+    expect(student.media.getCapture()).toEqual(NO_CAPTURE);
   });
 
   test('a replaced lead stops capturing', async () => {
@@ -168,6 +204,19 @@ describe('devices', () => {
     await bringOnStage(lead, student, 'video');
     expect(student.media.getCapture()).toEqual({ audio: true, video: null });
     expect(onCaptureError).toHaveBeenCalledTimes(1);
+  });
+
+  test('a mute that is undone during an outage does not stay with the others', async () => {
+    const { lead, joinStudent } = await startLesson();
+    const student = await joinStudent();
+    await disableNetwork(lead.backend.firestore);
+    lead.setMuted(true);
+    lead.setMuted(false);
+    await enableNetwork(lead.backend.firestore);
+    await lead.sendChatMessage('Queued after both changes');
+    await student.waitForState(state => state.messages.length === 1);
+    await student.waitForState(state => !findSpeaker(state, lead).isMuted);
+    expect(findSpeaker(student.getState(), lead).isMuted).toBe(false);
   });
 
   test('the lead learns of a denied permission', async () => {

@@ -14,7 +14,7 @@ export function createHeartbeat(context, { onLoss }) {
   let pendingWrite = null;
 
   /** Shares an unacknowledged write, so that an outage queues one heartbeat at most. */
-  function send() {
+  function send(timeoutMs = ACKNOWLEDGEMENT_TIMEOUT_MS) {
     pendingWrite ??= updateDoc(getOwnReference(context, 'heartbeats'), {
       sessionId: context.sessionId,
       lastSeenAt: serverTimestamp(),
@@ -22,8 +22,8 @@ export function createHeartbeat(context, { onLoss }) {
       pendingWrite = null;
     });
     return pTimeout(pendingWrite, {
-      milliseconds: ACKNOWLEDGEMENT_TIMEOUT_MS,
-      message: `Heartbeat not acknowledged within ${ACKNOWLEDGEMENT_TIMEOUT_MS} ms`,
+      milliseconds: timeoutMs,
+      message: `Heartbeat not acknowledged within ${timeoutMs} ms`,
     });
   }
 

@@ -8,7 +8,8 @@ import { convertError } from '../../errors.js';
 import { logError } from '../../logger.js';
 import { createHeartbeat } from './heartbeat.js';
 
-const REJOIN_TIMEOUT_MS = 8_000;
+// Long enough for a new handshake and one write on a slow link.
+const RESTORE_TIMEOUT_MS = 10_000;
 
 // A rejoin that is refused for one of these reasons can never succeed.
 const FINAL_REASONS = [
@@ -45,7 +46,7 @@ export function createPresence(context, { onLoss, onRejoin, onDismissal }) {
   async function rejoin() {
     try {
       const resumeLessonId = store.getState().lessonId;
-      onRejoin(await requestJoin({ resumeLessonId }, { timeoutMs: REJOIN_TIMEOUT_MS }));
+      onRejoin(await requestJoin({ resumeLessonId }, { timeoutMs: RESTORE_TIMEOUT_MS }));
     } catch (error) {
       if (FINAL_REASONS.includes(error.reason)) onDismissal(error.reason);
       throw error;
@@ -60,7 +61,7 @@ export function createPresence(context, { onLoss, onRejoin, onDismissal }) {
     await disableNetwork(backend.firestore);
     await enableNetwork(backend.firestore);
     try {
-      await heartbeat.send();
+      await heartbeat.send(RESTORE_TIMEOUT_MS);
     } catch (error) {
       if (signal.aborted || convertError(error).reason !== ErrorReason.WRITE_REFUSED) throw error;
       await rejoin();

@@ -21,10 +21,14 @@ function selectDeviceFields(state) {
 /** The user's microphone and camera choices, and their copy on the participant document. */
 export function createDeviceControls(context) {
   const { store } = context;
+  let hasWritten = false;
 
   function writeDeviceFields(fields) {
+    if (!fields) return;
+    // Offline, `self` does not show a queued write, so only the first write is compared with it.
     const { self } = store.getState();
-    if (!fields || Object.keys(fields).every(name => fields[name] === self[name])) return;
+    if (!hasWritten && Object.keys(fields).every(name => fields[name] === self[name])) return;
+    hasWritten = true;
     updateDoc(getOwnReference(context, 'participants'), fields).catch(error =>
       logError('Writing the device fields failed', error)
     );

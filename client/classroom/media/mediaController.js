@@ -26,8 +26,10 @@ export function createMediaController(context, { createLiveMedia, onLoss, onCapt
 
   function disconnect() {
     isEnabled = false;
-    link?.close();
+    if (!link) return;
+    link.close();
     link = null;
+    store.setState(({ closedLinkCount }) => ({ closedLinkCount: closedLinkCount + 1 }));
   }
 
   function handleLoss(error) {

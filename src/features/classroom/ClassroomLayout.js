@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing, useLayout } from '../../theme';
 import CollapsibleBar from './CollapsibleBar';
+import OnStageBadge from './OnStageBadge';
 import StageAndPanel from './StageAndPanel';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useTransitionProgress } from './useTransitionProgress';
@@ -27,6 +28,7 @@ export default function ClassroomLayout({ layoutState, topBar, stage, panel, too
   const isKeyboardVisible = useIsKeyboardVisible();
   const fullScreenProgress = useTransitionProgress(isFullScreen);
   const hasRail = breakpoint === 'compactHeight';
+  const isToolbarCollapsed = isFullScreen || isKeyboardVisible;
   const inset = SCREEN_INSET_BY_BREAKPOINT[breakpoint];
   const bottomInset = isKeyboardVisible ? spacing.xs : Math.max(insets.bottom, inset);
 
@@ -60,11 +62,12 @@ export default function ClassroomLayout({ layoutState, topBar, stage, panel, too
         )}
         <View style={styles.body}>
           <StageAndPanel layoutState={layoutState} stage={stage} panel={panel} />
+          {isToolbarCollapsed && <OnStageBadge />}
         </View>
         <CollapsibleBar
           key={hasRail ? 'rail' : 'bar'}
           edge={hasRail ? 'right' : 'bottom'}
-          isCollapsed={isFullScreen || isKeyboardVisible}
+          isCollapsed={isToolbarCollapsed}
           style={hasRail ? styles.rail : { paddingTop: inset }}
         >
           {toolbar}

@@ -20,6 +20,7 @@ import SidePanel from './SidePanel';
 import TopBar from './TopBar';
 import { useLayoutState } from './useLayoutState';
 import { useRoleChangeToast } from './useRoleChangeToast';
+import { useStageEntry } from './useStageEntry';
 
 export default function InteractiveClassroom() {
   const isLead = useClassroom(selectIsLead);
@@ -31,6 +32,10 @@ export default function InteractiveClassroom() {
 
   useAndroidBack(layoutState.isFullScreen ? () => layoutState.setFullScreen(false) : confirmLeave);
   useRoleChangeToast();
+  useStageEntry(() => {
+    closeOverlay();
+    layoutState.setFullScreen(false);
+  });
 
   return (
     <View style={styles.screen}>

@@ -1,3 +1,4 @@
+import { selectIsLead } from '@chalkbell/client/classroom/selectors';
 import { ConnectionState } from '@chalkbell/client/classroom/connection/connectionMachine';
 import { RECONNECT_TIMEOUT_MS } from '@chalkbell/functions/shared/limits';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,9 @@ import { colors, spacing, useLayout } from '../../theme';
 import { useAnnouncement } from '../../utils/useAnnouncement';
 import { useClassroom, useSession } from '../classroom/ClassroomContext';
 import { useCurrentTime } from '../classroom/useCurrentTime';
+
+const STUDENT_MESSAGE = 'Your connection dropped. We’re getting you back into class.';
+const LEAD_MESSAGE = `${STUDENT_MESSAGE} The class may still see and hear you.`;
 
 export default function ReconnectOverlay() {
   const connectionState = useClassroom(state => state.connectionState);
@@ -42,6 +46,7 @@ function Explanation({ title, message }) {
 
 function ReconnectProgress({ title }) {
   const deadlineMs = useClassroom(state => state.reconnectDeadlineMs);
+  const isLead = useClassroom(selectIsLead);
   const currentTimeMs = useCurrentTime(250);
   const remainingMs = Math.min(RECONNECT_TIMEOUT_MS, (deadlineMs ?? Infinity) - currentTimeMs);
   const remainingSec = Math.max(1, Math.ceil(remainingMs / 1_000));
@@ -51,10 +56,7 @@ function ReconnectProgress({ title }) {
       <ProgressRing progress={1 - remainingMs / RECONNECT_TIMEOUT_MS}>
         <Icon name="wifi" size={32} />
       </ProgressRing>
-      <Explanation
-        title={title}
-        message="Your connection dropped. We’re getting you back into class."
-      />
+      <Explanation title={title} message={isLead ? LEAD_MESSAGE : STUDENT_MESSAGE} />
       <Badge
         icon="clock"
         label={`Trying for ${remainingSec} more ${remainingSec === 1 ? 'second' : 'seconds'}`}

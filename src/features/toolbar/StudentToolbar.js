@@ -7,7 +7,7 @@ import { useAnnouncement } from '../../utils/useAnnouncement';
 import { useClassroom } from '../classroom/ClassroomContext';
 import AccessHint from './AccessHint';
 import ControlRail, { railButtonStyle } from './ControlRail';
-import { MicrophoneButton, SwitchCameraButton } from './DeviceButtons';
+import { CameraButton, MicrophoneButton, SwitchCameraButton } from './DeviceButtons';
 import { selectStudentStatus } from './selectStudentStatus';
 import { useStudentAction } from './useStudentAction';
 
@@ -17,6 +17,7 @@ export default function StudentToolbar() {
   const action = useStudentAction();
   const status = useClassroom(selectStudentStatus);
   const ownStage = useClassroom(selectOwnStage);
+  const isCameraOff = useClassroom(state => state.isCameraOff);
   const areHandsClosed = !useClassroom(selectCanRaiseHand) && ownStage === 'none';
   const hasRail = breakpoint === 'compactHeight';
   const isCompact = breakpoint === 'compact';
@@ -26,7 +27,13 @@ export default function StudentToolbar() {
   const deviceButtons = (
     <>
       {ownStage !== 'none' && <MicrophoneButton style={buttonStyle} />}
-      {ownStage === 'video' && <SwitchCameraButton style={buttonStyle} />}
+      {/* A camera that failed to start is off, and its button tries it again. */}
+      {ownStage === 'video' &&
+        (isCameraOff ? (
+          <CameraButton style={buttonStyle} />
+        ) : (
+          <SwitchCameraButton style={buttonStyle} />
+        ))}
     </>
   );
 

@@ -34,6 +34,15 @@ test('the screen stays awake in the classroom', async () => {
   expect(useKeepAwake).toHaveBeenCalled();
 });
 
+test('the screen is kept awake again after the media link closes', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const { media, nadia } = await enterAsStudent();
+  await screen.findByTestId(`video-frame-${nadia.id}`);
+  const [previousTag] = useKeepAwake.mock.lastCall;
+  await act(async () => media.dropLink());
+  expect(useKeepAwake.mock.lastCall[0]).not.toBe(previousTag);
+});
+
 test('a student who comes before the teacher waits, with chat and hands closed', async () => {
   const { amara, classroom } = await createClass();
   await enterClassroom(amara, classroom);

@@ -86,6 +86,31 @@ describe('speaking', () => {
     await waitFor(() => expect(visit.media.getCapture().video).toBe('back'));
   });
 
+  test('a student whose camera failed can turn it on again', async () => {
+    const visit = await enterAsStudent();
+    visit.media.setDeviceAvailable('video', false);
+    await goOnStage(visit, 'video');
+    await findButton('Camera off');
+    visit.media.setDeviceAvailable('video', true);
+    await pressButton('Camera off');
+    await waitFor(() => expect(visit.media.getCapture().video).toBe('front'));
+  });
+
+  test('going on stage exits full screen, so that the controls show', async () => {
+    const { lead, amara } = await enterAsStudent();
+    await pressButton('Raise hand');
+    await waitFor(() => expect(lead.getState().raisedHands).toHaveLength(1));
+    await pressButton('Full screen');
+    await runRemotely(() => lead.setParticipantStage(amara.id, 'voice'));
+    expect(await findButton('Mic on')).toBeOnTheScreen();
+  });
+
+  test('full screen says that the student is on stage', async () => {
+    await goOnStage(await enterAsStudent(), 'voice');
+    await pressButton('Full screen');
+    expect(screen.getByText('You’re on stage')).toBeOnTheScreen();
+  });
+
   test('"Leave stage" returns the student to the audience', async () => {
     await goOnStage(await enterAsStudent(), 'video');
     await pressButton('Leave stage');

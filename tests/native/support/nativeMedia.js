@@ -72,6 +72,11 @@ export const inCallModule = {
   requestAudioFocusJS: jest.fn(async () => 'AUDIOFOCUS_REQUEST_GRANTED'),
 };
 
+export const callKeepModule = {
+  ...createMocks(['addListener', 'removeListeners']),
+  getCalls: jest.fn(async () => []),
+};
+
 /** A Janus that accepts every request and offers JANUS_STREAMS to a subscriber. */
 export class JanusWebSocket {
   constructor() {
@@ -93,4 +98,8 @@ export class JanusWebSocket {
   close() {}
 }
 
-Object.assign(NativeModules, { WebRTCModule: webRtcModule, InCallManager: inCallModule });
+Object.assign(NativeModules, {
+  WebRTCModule: webRtcModule,
+  InCallManager: inCallModule,
+  RNCallKeep: callKeepModule,
+});
