@@ -1,3 +1,4 @@
+import { getServerTimeMs } from '@chalkbell/client/classroom/classroomStore';
 import { STAGE_NOTICE_DURATION_MS } from '@chalkbell/functions/shared/limits';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
@@ -89,7 +90,8 @@ describe('going on stage', () => {
     student.setInBackground(true);
     await disableNetwork(student.backend.firestore);
     await lead.setParticipantStage(student.id, 'video');
-    await lead.updateSettings({ chatAllowed: false });
+    const grantedAtMs = Date.now();
+    await student.waitForState(state => getServerTimeMs(state) > grantedAtMs);
     student.setInBackground(false);
     await enableNetwork(student.backend.firestore);
     await student.waitForState(state => state.self.stage === 'video');
