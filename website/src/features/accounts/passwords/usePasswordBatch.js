@@ -3,6 +3,7 @@ import { selectNewPasswords } from '@chalkbell/client/admin/passwordBatch';
 import { logError } from '@chalkbell/client/logger';
 import { useEffect, useState } from 'react';
 
+import { reportActivity } from '../../../session/idleTimer.js';
 import { useServices } from '../../../session/ServicesContext.js';
 
 /** Runs `batch` from createPasswordBatch while the component is mounted. */
@@ -21,7 +22,7 @@ export function usePasswordBatch(batch) {
     function handleResults() {
       setResults(batch.getResults());
       // Keeps the idle timer from signing the admin out during a long import.
-      document.dispatchEvent(new Event('chalkbell:activity'));
+      reportActivity();
     }
     batch
       .run({
