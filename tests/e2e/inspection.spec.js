@@ -150,14 +150,18 @@ test('the gallery reads "Camera off" for a student who denied the camera', async
   await expect(page.getByLabel('Amara K., Camera off')).toHaveText(/Camera off/);
 });
 
-test.describe('with photos', () => {
-  test('spreading two fingers zooms an enlarged photo', async ({
-    joinInBrowser,
-    teacher,
-    classroom,
-  }) => {
+const galleryTest = test.extend({
+  /** The lead's page, with the gallery open. */
+  async leadPage({ joinInBrowser, teacher }, provide) {
     const { page } = await joinInBrowser(teacher);
     await openGallery(page);
+    await provide(page);
+  },
+});
+
+galleryTest(
+  'spreading two fingers zooms an enlarged photo',
+  async ({ leadPage: page, classroom }) => {
     const [pupil] = await storePhotographedStudents(classroom, 1);
     await getPhotoTile(page, pupil).tap();
     const photo = page.getByTestId('enlarged-photo');
@@ -165,29 +169,20 @@ test.describe('with photos', () => {
 
     await pinchOut(photo);
     await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(width * 1.2);
-  });
+  }
+);
 
-  test('a photo that failed to load can be retried', async ({
-    joinInBrowser,
-    teacher,
-    classroom,
-  }) => {
-    const { page } = await joinInBrowser(teacher);
-    await openGallery(page);
-    await page.route('**/photos/**', route => route.abort(), { times: 1 });
-    const [pupil] = await storePhotographedStudents(classroom, 1);
+galleryTest('a photo that failed to load can be retried', async ({ leadPage: page, classroom }) => {
+  await page.route('**/photos/**', route => route.abort(), { times: 1 });
+  const [pupil] = await storePhotographedStudents(classroom, 1);
 
-    await getButton(page, `Retry photo of ${pupil.displayName}`).tap();
-    await expect(getPhotoImage(page, pupil)).toHaveJSProperty('naturalWidth', 480);
-  });
+  await getButton(page, `Retry photo of ${pupil.displayName}`).tap();
+  await expect(getPhotoImage(page, pupil)).toHaveJSProperty('naturalWidth', 480);
+});
 
-  test("a student's new photo replaces their previous one", async ({
-    joinInBrowser,
-    teacher,
-    classroom,
-  }) => {
-    const { page } = await joinInBrowser(teacher);
-    await openGallery(page);
+galleryTest(
+  "a student's new photo replaces their previous one",
+  async ({ leadPage: page, classroom }) => {
     const [pupil] = await storePhotographedStudents(classroom, 1);
     await expect(getPhotoImage(page, pupil)).toHaveJSProperty('naturalWidth', 480);
 
@@ -198,30 +193,30 @@ test.describe('with photos', () => {
     });
     await storePhoto(classroom, pupil, newPhoto);
     await expect(getPhotoImage(page, pupil)).toHaveJSProperty('naturalWidth', 64);
-  });
+  }
+);
 
-  test('with 300 students, only the photos near the screen are mounted and downloaded', async ({
-    joinInBrowser,
-    joinInNode,
-    teacher,
-    classroom,
-  }) => {
-    const firstDevice = await joinInNode(teacher);
-    await firstDevice.setInspectionOn(true);
-    await firstDevice.leave();
-    await storePhotographedStudents(classroom, 300);
-    const { page } = await joinInBrowser(teacher);
-    const downloadUrls = [];
-    page.on(
-      'request',
-      request => request.url().includes('/photos/') && downloadUrls.push(request.url())
-    );
+test('with 300 students, only the photos near the screen are mounted and downloaded', async ({
+  joinInBrowser,
+  joinInNode,
+  teacher,
+  classroom,
+}) => {
+  const firstDevice = await joinInNode(teacher);
+  await firstDevice.setInspectionOn(true);
+  await firstDevice.leave();
+  await storePhotographedStudents(classroom, 300);
+  const { page } = await joinInBrowser(teacher);
+  const downloadUrls = [];
+  page.on(
+    'request',
+    request => request.url().includes('/photos/') && downloadUrls.push(request.url())
+  );
 
-    await getButton(page, 'View photos').tap();
-    await expect(page.getByText('300 of 300 students')).toBeVisible();
-    const tiles = page.getByRole('button', { name: /^Photo of / });
-    await expect(tiles.nth(23).locator('img')).toBeAttached();
-    expect(await tiles.count()).toBeLessThan(80);
-    expect(downloadUrls.length).toBeLessThan(80);
-  });
+  await getButton(page, 'View photos').tap();
+  await expect(page.getByText('300 of 300 students')).toBeVisible();
+  const tiles = page.getByRole('button', { name: /^Photo of / });
+  await expect(tiles.nth(23).locator('img')).toBeAttached();
+  expect(await tiles.count()).toBeLessThan(80);
+  expect(downloadUrls.length).toBeLessThan(80);
 });

@@ -8,11 +8,12 @@ import { getButton, getDialog, getHeading } from '../e2e/support/locators.js';
 import { VIEWPORTS } from '../e2e/support/viewports.js';
 import { skipFirstRound, storePhoto, storeStudent } from '../support/photos.js';
 import { expect, test } from './support/fixtures.js';
+import { joinAsLead } from './support/joinAsLead.js';
 
 const MAIN_VIEWPORTS = { viewportNames: ['phone', 'tabletLandscape'] };
 
-test('inspection for the lead', async ({ joinInBrowser, teacher, classroom, capture }) => {
-  const { page } = await joinInBrowser(teacher);
+test('inspection for the lead', async ({ joinInBrowser, teacher, student, classroom, capture }) => {
+  const { page } = await joinAsLead({ joinInBrowser, teacher, student });
   await openGallery(page);
   await expect(getHeading(page, 'Waiting for photos')).toBeVisible();
   await capture(page, 'gallery-waiting');

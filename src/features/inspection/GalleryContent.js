@@ -21,7 +21,7 @@ export default function GalleryContent({ entries, hasPhotos, images, onEnlarge }
       />
     );
   }
-  if (!entries || (!hasPhotos && phase !== 'finished')) {
+  if (!entries || phase === 'pending' || (phase === 'arriving' && !hasPhotos)) {
     const label = phase === 'pending' ? `First photos in ${remainingText}` : 'Photos on their way';
     return <WaitingNotice label={label} />;
   }

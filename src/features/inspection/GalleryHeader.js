@@ -46,7 +46,7 @@ function Summary({ studentCount, photoCount }) {
 
   return (
     <AppText variant="caption" color={colors.textSecondary} isTabular>
-      {photoCount === 0 && phase !== 'finished'
+      {studentCount === 0 || phase === 'pending'
         ? students
         : `${photoCount} of ${students} · next photos in ${remainingText}`}
     </AppText>

@@ -2,7 +2,7 @@ import { selectLead } from '@chalkbell/client/classroom/selectors';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Dialog, Icon, IconTile } from '../../components';
-import { colors, sizes, spacing } from '../../theme';
+import { colors, sizes, spacing, useLayout } from '../../theme';
 import { useClassroom } from '../classroom/ClassroomContext';
 import { formatInterval } from './formatInterval';
 
@@ -26,9 +26,15 @@ function selectAudienceText(state) {
 export default function InspectionExplanation({ isVisible, onClose }) {
   const cameraText = useClassroom(selectCameraText);
   const audienceText = useClassroom(selectAudienceText);
+  const isShort = useLayout().breakpoint === 'compactHeight';
 
   return (
-    <Dialog isVisible={isVisible} label={TITLE} onDismiss={onClose} contentStyle={styles.content}>
+    <Dialog
+      isVisible={isVisible}
+      label={TITLE}
+      onDismiss={onClose}
+      contentStyle={{ gap: isShort ? spacing.sm : spacing.md }}
+    >
       <View style={styles.header}>
         <IconTile icon="camera" fill={colors.accentInspection} isOutlined />
         <AppText variant="heading" role="heading" style={styles.text}>
@@ -41,7 +47,12 @@ export default function InspectionExplanation({ isVisible, onClose }) {
         icon="trash-2"
         text="Only the latest photo is kept. It is deleted when the class ends."
       />
-      <Button label="Got it" accent={colors.accentInspection} onPress={onClose} />
+      <Button
+        label="Got it"
+        size={isShort ? 'small' : 'regular'}
+        accent={colors.accentInspection}
+        onPress={onClose}
+      />
     </Dialog>
   );
 }
@@ -58,7 +69,6 @@ function Fact({ icon, text }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fact: { flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1 },

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
+import { useToast } from '../../utils/toast';
 import { encodePhoto } from './encodePhoto';
 
 // A camera reports that it is ready before its exposure has settled, and its first frames are dark.
@@ -15,6 +16,8 @@ async function takeSettledPicture(surfaceRef, signal) {
   if (signal.aborted || AppState.currentState !== 'active') {
     throw new Error(`The photo was cancelled with the app ${AppState.currentState}.`);
   }
+  // A toast can cover the indicator.
+  if (useToast.getState().isVisible) return takeSettledPicture(surfaceRef, signal);
   try {
     return await surfaceRef.current.takePictureAsync({ ...PICTURE_OPTIONS });
   } catch (error) {

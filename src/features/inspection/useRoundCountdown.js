@@ -5,8 +5,8 @@ import { useClassroom } from '../classroom/ClassroomContext';
 import { formatDuration } from '../classroom/formatDuration';
 import { useServerTime } from '../classroom/useServerTime';
 
-// The round's spread, the camera's start and the upload.
-const ROUND_DURATION_MS = 10_000;
+// The last photo of a round is taken when the round is due, and still has to be uploaded.
+const ARRIVAL_DURATION_MS = 10_000;
 
 /**
  * While inspection is on, returns the time to the next round as `m:ss`, and the `phase` of the first
@@ -20,7 +20,7 @@ export function useRoundCountdown() {
     schedule.inspectionIntervalSec
   );
   const firstRoundAtMs = getNextRoundAtMs(schedule, 0);
-  const startedPhase = nowMs < firstRoundAtMs + ROUND_DURATION_MS ? 'arriving' : 'finished';
+  const startedPhase = nowMs < firstRoundAtMs + ARRIVAL_DURATION_MS ? 'arriving' : 'finished';
   return {
     remainingText: formatDuration(remainingSec),
     phase: nowMs < firstRoundAtMs ? 'pending' : startedPhase,

@@ -2,7 +2,7 @@ import { runForEach } from '@chalkbell/functions/src/concurrency';
 
 import { readSamplePhoto, SAMPLE_PHOTO_COUNT } from '../../../dev/inspection/samplePhotos.js';
 import { getStudentName } from '../../../dev/students/names.js';
-import { storePhoto, storeStudent } from '../../support/photos.js';
+import { skipFirstRound, storePhoto, storeStudent } from '../../support/photos.js';
 import { getButton } from './locators.js';
 
 export const getIndicator = page => getButton(page, 'Photo inspection on');
@@ -22,6 +22,7 @@ export async function storePhotographedStudents(classroom, count) {
     id: `pupil${index}`,
     displayName: getStudentName(index),
   }));
+  await skipFirstRound(classroom);
   await runForEach(students.entries(), async ([index, student]) => {
     await storeStudent(classroom, student);
     await storePhoto(classroom, student, await readSamplePhoto((index * 5) % SAMPLE_PHOTO_COUNT));

@@ -2,6 +2,7 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { preparePhoneImageFiles } from '../../../src/features/inspection/phoneImageFiles.js';
+import { showToast, useToast } from '../../../src/utils/toast.js';
 import { waitUntil } from '../../support/index.js';
 import {
   listClassroomFiles,
@@ -83,6 +84,19 @@ describe('a student', () => {
     expect(await listClassroomFiles(classroom)).toEqual([]);
   });
 
+  test('is not photographed while a toast may cover the indicator', async () => {
+    const { classroom } = await enterInspectedClass();
+    const toastStates = [];
+    takePictureAsync.mockImplementationOnce(async () => {
+      toastStates.push(useToast.getState().isVisible);
+      return { width: 640, height: 480 };
+    });
+    await act(async () => showToast({ message: 'Saved' }));
+    await setInspectionInterval(classroom, 1);
+
+    await waitFor(() => expect(toastStates).toEqual([false]));
+  });
+
   test.each(Object.keys(WINDOW_SIZES))('sees one indicator in full screen on a %s', async name => {
     await enterInspectedClass();
     await setWindowSize(WINDOW_SIZES[name]);
@@ -137,13 +151,20 @@ describe('the lead', () => {
     return visit;
   }
 
-  test('sees "Waiting for photos" before the first interval', async () => {
-    await openGallery();
+  test('sees "Waiting for photos" before the first interval, even with an early photo', async () => {
+    const { classroom, amara } = await enterAsLead();
+    await pressButton('More');
+    await pressControl('switch', 'Photo inspection');
+    await findButton('View photos');
+    await storePhoto(classroom, amara, BYTES);
+    await screen.findByText('1 photo');
+    await pressButton('View photos');
     expect(await screen.findByText('Waiting for photos')).toBeOnTheScreen();
   });
 
   test("sees a student's photo from memory, not from a URL that a cache would keep", async () => {
     const { classroom, amara } = await openGallery();
+    await skipFirstRound(classroom);
     await storePhoto(classroom, amara, BYTES);
     expect(await screen.findByTestId(`photo-${amara.id}`)).toHaveProp('source', {
       uri: `data:image/jpeg;base64,${BYTES.toString('base64')}`,
@@ -159,6 +180,7 @@ describe('the lead', () => {
 
   test('enlarges a photo and steps to the next', async () => {
     const { classroom, amara, mateo } = await openGallery();
+    await skipFirstRound(classroom);
     await storeStudent(classroom, { id: mateo.id, displayName: mateo.displayName });
     await Promise.all([amara, mateo].map(student => storePhoto(classroom, student, BYTES)));
     await findButton(/^Photo of Mateo R\., \d/);
