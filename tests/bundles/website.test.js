@@ -48,6 +48,19 @@ test('the production website contains no server code and no React Native', () =>
   assert.deepEqual(findModules(pattern), []);
 });
 
+test('the capture page loads neither Firebase nor React', () => {
+  const { source } = outputFiles.find(file => file.fileName === 'capture.html');
+  const moduleIds = outputFiles
+    .filter(file => source.includes(file.fileName))
+    .flatMap(file => file.moduleIds ?? []);
+
+  assert.ok(moduleIds.some(moduleId => moduleId.endsWith('startCapture.js')));
+  assert.deepEqual(
+    moduleIds.filter(moduleId => /node_modules\/@?(firebase|react)/.test(moduleId)),
+    []
+  );
+});
+
 test('the production website bundles its font', () => {
   assert.ok(outputFiles.some(file => /inter-latin-.*\.woff2$/.test(file.fileName)));
 });
