@@ -6,6 +6,7 @@ import {
 import { getServerTimeMs } from '@chalkbell/client/classroom/classroomStore';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
+import { respondToActivities } from '../../dev/students/respondToActivities.js';
 import { firestore, waitUntil } from '../support/index.js';
 import { WATER_QUIZ } from '../support/quizzes.js';
 import { closeSessionsAfterEach, joinSession, startLesson } from './support.js';
@@ -180,4 +181,14 @@ test('a closed check-in keeps its list when students leave and join', async () =
     responded: [{ id: presentStudent.id }],
     missing: [{ id: absentStudent.id }],
   });
+});
+
+test('a simulated student answers a quiz and checks in', async () => {
+  const { lead, student } = await startQuizLesson();
+  const onError = jest.fn();
+  jest.spyOn(Math, 'random').mockReturnValue(0);
+  respondToActivities(student, onError);
+  await lead.startCheckIn({ durationSec: 600 });
+  await lead.waitForState(({ quiz, checkIn }) => quiz.responses[0] && checkIn?.responses?.[0]);
+  expect(onError).not.toHaveBeenCalled();
 });
