@@ -3,6 +3,7 @@
   <head>
     <meta charset="UTF-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="dark" />
     <meta name="robots" content="noindex" />
     <!-- Android's WebView grants the camera to any origin, so no foreign script or frame may load. -->
     <meta

@@ -15,8 +15,9 @@ export function createViewerSession({ backend, createLiveMedia, roomId }) {
   const store = createStore(() => ({
     connectionState: ConnectionState.IDLE,
     reconnectDeadlineMs: null,
+    // Both are null until they have loaded.
     classroom: null,
-    feeds: [],
+    feeds: null,
     sources: { audio: null, video: null },
     mediaQuality: 'good',
     isFull: false,

@@ -17,7 +17,7 @@ test.each([
   ['live', 'video arrives', {}],
   ['waiting', 'no lesson has begun', { classroom: { state: 'scheduled' }, hasBeenLive: false }],
   ['finished', 'the lesson is over', { classroom: { state: 'scheduled' } }],
-  ['connecting', 'the first feed is on its way', { feeds: [], hasReceivedMedia: false }],
+  ['waiting', 'the first feed is on its way', { feeds: [], hasReceivedMedia: false }],
   ['connecting', 'a feed has no track yet', { sources: NO_SOURCES }],
   ['paused', 'only a former broadcaster has a feed', { feeds: [{ ...FEED, id: 'anton' }] }],
   ['soundOnly', 'the feed has no video', { feeds: [{ id: 'nadia' }], sources: AUDIO_SOURCE }],

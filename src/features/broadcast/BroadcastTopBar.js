@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, IconButton } from '../../components';
-import { borderWidths, colors, radii, sizes, spacing } from '../../theme';
+import { borderWidths, colors, radii, sizes, spacing, useLayout } from '../../theme';
+import { useAnnouncement } from '../../utils/useAnnouncement';
 import { useClassroom, useSession } from '../classroom/ClassroomContext';
 import ElapsedTime from '../classroom/ElapsedTime';
 import ConnectionQuality from '../connection/ConnectionQuality';
@@ -14,6 +15,7 @@ function Pill({ style, ...viewProps }) {
 
 function LivePills() {
   const isOnAir = useClassroom(state => state.feeds.some(feed => feed.id === state.accountId));
+  useAnnouncement(isOnAir ? 'You’re live' : null);
 
   return (
     <>
@@ -33,7 +35,7 @@ function ViewerCount() {
   if (viewerCount === null) return null;
 
   return (
-    <Pill style={styles.startPill}>
+    <Pill>
       <Icon name="eye" size={sizes.iconBadge} color={colors.textOnStage} />
       <AppText {...TEXT_PROPS} isTabular>
         {`${viewerCount.toLocaleString()} watching`}
@@ -42,8 +44,21 @@ function ViewerCount() {
   );
 }
 
+function PreviewNote() {
+  return (
+    <Pill style={styles.previewPill}>
+      <Icon name="eye-off" size={sizes.iconBadge} />
+      <AppText variant="captionStrong" style={styles.title}>
+        Preview. Only you can see this.
+      </AppText>
+    </Pill>
+  );
+}
+
 export default function BroadcastTopBar({ title, isLive }) {
   const session = useSession();
+  const isNarrow = useLayout().breakpoint === 'compact';
+  const audience = isLive ? <ViewerCount /> : <PreviewNote />;
 
   return (
     <View style={styles.bar}>
@@ -53,6 +68,7 @@ export default function BroadcastTopBar({ title, isLive }) {
         ) : (
           <IconButton icon="x" label="Close" variant="onStage" onPress={session.leave} />
         )}
+        {!isNarrow && audience}
         <Pill style={styles.titlePill}>
           <AppText {...TEXT_PROPS} role="heading" numberOfLines={1} style={styles.title}>
             {title}
@@ -60,16 +76,7 @@ export default function BroadcastTopBar({ title, isLive }) {
           {isLive && <ConnectionQuality isSmall isOnStage />}
         </Pill>
       </View>
-      {isLive ? (
-        <ViewerCount />
-      ) : (
-        <Pill style={styles.previewPill}>
-          <Icon name="eye-off" size={sizes.iconBadge} />
-          <AppText variant="captionStrong" style={styles.title}>
-            Preview. Only you can see this.
-          </AppText>
-        </Pill>
-      )}
+      {isNarrow && <View style={styles.row}>{audience}</View>}
     </View>
   );
 }
@@ -94,8 +101,7 @@ const styles = StyleSheet.create({
   },
   offAirPill: { backgroundColor: colors.surfaceMuted },
   dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.textPrimary },
-  startPill: { alignSelf: 'flex-start' },
-  previewPill: { alignSelf: 'center', backgroundColor: colors.accentBrand },
+  previewPill: { flexShrink: 1, backgroundColor: colors.accentBrand },
   titlePill: { flexShrink: 1, marginLeft: 'auto' },
   title: { flexShrink: 1 },
 });

@@ -15,7 +15,13 @@ export default function ControlPanel({ onEnd, children }) {
   const isRow = useLayout().breakpoint === 'compactHeight';
 
   return (
-    <View style={[styles.panel, isRow && styles.rowPanel]}>
+    <View
+      style={[
+        styles.panel,
+        !hasMicrophoneAccess && styles.panelWithoutSlider,
+        isRow && styles.rowPanel,
+      ]}
+    >
       {hasMicrophoneAccess && <VolumeSlider style={isRow && styles.rowItem} />}
       {(hasCameraAccess || onEnd) && (
         <View style={styles.buttons}>
@@ -47,6 +53,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.stage,
     borderRadius: radii.large,
   },
+  panelWithoutSlider: { paddingTop: spacing.sm },
   rowPanel: {
     maxWidth: '100%',
     flexDirection: 'row',

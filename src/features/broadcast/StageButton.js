@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText, controlStyles, Icon } from '../../components';
-import { borderWidths, colors, radii, spacing } from '../../theme';
+import { borderWidths, colors, radii, useLayout } from '../../theme';
 
 // Four labels share one row on a phone.
 const MAX_LABEL_FONT_SCALE = 1.3;
@@ -13,6 +13,8 @@ function getIconColor({ accent, isDisabled }) {
 
 /** A control on the dark panel. A toggle's `label` names its current state. */
 export default function StageButton({ icon, label, onPress, accent, isOff, isDisabled = false }) {
+  const { isPhone } = useLayout();
+
   return (
     <Pressable
       role="button"
@@ -27,7 +29,7 @@ export default function StageButton({ icon, label, onPress, accent, isOff, isDis
         <Icon name={icon} isOff={isOff} color={getIconColor({ accent, isDisabled })} />
       </View>
       <AppText
-        variant="label"
+        variant={isPhone ? 'labelSmall' : 'label'}
         color={isDisabled ? colors.textOnStageSecondary : colors.textOnStage}
         maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         style={styles.label}
@@ -39,7 +41,7 @@ export default function StageButton({ icon, label, onPress, accent, isOff, isDis
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1, minWidth: 68, alignItems: 'center', gap: 6 },
+  button: { width: 82, flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 6 },
   tile: {
     width: 58,
     height: 52,
@@ -54,5 +56,5 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderColor: colors.borderMuted,
   },
-  label: { textAlign: 'center', paddingHorizontal: spacing.xxs },
+  label: { textAlign: 'center' },
 });

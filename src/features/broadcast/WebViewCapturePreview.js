@@ -5,7 +5,6 @@ import {
 } from '@chalkbell/client/broadcast/capture/capturePage';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { WebView } from 'react-native-webview';
 
 import { useServices } from '../../context';
 import { colors } from '../../theme';
@@ -16,7 +15,7 @@ import { usePageLoadCount } from './usePageLoadCount';
 const ALL_ORIGINS = ['*'];
 
 function CapturePage({ capture }) {
-  const { websiteOrigin } = useServices();
+  const { WebView, websiteOrigin } = useServices();
   const webViewRef = useRef(null);
   const pageRef = useRef(null);
 

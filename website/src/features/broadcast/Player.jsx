@@ -19,7 +19,7 @@ export default function Player({ status, sources, onRetry }) {
     <section
       ref={playerRef}
       aria-label="Broadcast"
-      className="relative flex h-[min(calc(100dvh-15rem),100vw)] min-h-80 flex-col overflow-hidden rounded-large border-thick border-border bg-stage shadow-card **:focus-visible:outline-accent-brand [&:fullscreen]:rounded-none [&:fullscreen]:border-0"
+      className="relative flex h-[min(calc(100dvh-15rem),130vw)] min-h-76 flex-col overflow-hidden rounded-large border-thick border-border bg-stage shadow-card **:focus-visible:outline-accent-brand [&:fullscreen]:rounded-none [&:fullscreen]:border-0"
     >
       <video
         ref={videoRef}

@@ -32,11 +32,20 @@ export function startCapture({ container, send }) {
     unpublishFeed: feedId => channel.call('unpublishFeed', feedId),
   });
 
-  function configure(settings) {
+  let settings = null;
+
+  function applySettings() {
+    if (!settings) return;
     const { facing, isBeautyOn, volume } = settings;
     pipelines.audio.setVolume(volume);
     pipelines.video.setAppearance({ isBeautyOn, isMirrored: facing === 'front' });
-    inputs.configure(settings);
+    // The system can suspend the app before it has told the page about the background.
+    inputs.configure(document.hidden ? { ...settings, audio: false, video: false } : settings);
+  }
+
+  function configure(nextSettings) {
+    settings = nextSettings;
+    applySettings();
   }
 
   const { join, renewToken, publish, unpublish, leave } = liveMedia;
@@ -44,6 +53,7 @@ export function startCapture({ container, send }) {
     send,
     methods: { configure, join, renewToken, publish, unpublish, leave },
   });
+  document.addEventListener('visibilitychange', applySettings);
   liveMedia.onQualityChange(quality => channel.notify('reportQuality', quality));
   liveMedia.onLinkLost(error => channel.notify('reportLinkLost', serializeError(error)));
 
