@@ -27,9 +27,14 @@ async function createProject(context) {
   const teacher = await school.addTeacher();
   const { roomId } = await school.addClassroom();
 
+  const stopFunctions = [];
+  context.after(() => Promise.all(stopFunctions.map(stop => stop())));
+  // A killed converter leaves its working directory behind.
+  const temporaryDirectory = await createDirectory(context);
+
   function startWorker() {
-    const stop = startConverter({ GCLOUD_PROJECT: projectId });
-    context.after(() => stop());
+    const stop = startConverter({ GCLOUD_PROJECT: projectId, TMPDIR: temporaryDirectory });
+    stopFunctions.push(stop);
     return stop;
   }
 

@@ -59,7 +59,7 @@ test('courseware card', async ({ openWebsite, capturePage, teacher, classroom })
   await firestore.doc(`classrooms/${classroom.roomId}`).update({ state: 'ended' });
   await page.reload();
   await expect(getCoursewareCard(page)).toContainText(SLIDES_NAME);
-  await capture('ended', 'You can still add its files');
+  await capture('ended', 'Uploads are closed');
 });
 
 test('courseware dialogs', async ({ openWebsite, capturePage, school, teacher, classroom }) => {

@@ -86,7 +86,9 @@ export default function CoursewareCard({ classroom: { roomId, state } }) {
       {canUpload ? (
         <DropZone onFiles={addFiles} />
       ) : (
-        <Notice>This class has ended. You can still add its files to your other classrooms.</Notice>
+        <Notice>
+          Uploads are closed. You can still add this class’s files to your other classrooms.
+        </Notice>
       )}
       <ul className="divide-y divide-divider empty:hidden">
         {uploads.map(upload => (

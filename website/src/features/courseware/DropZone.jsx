@@ -1,5 +1,5 @@
 import { CloudUpload } from 'lucide-react';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 
 import FilePicker from './FilePicker.jsx';
 
@@ -15,7 +15,8 @@ function useWindowDrop(onFiles) {
     if (event.type === 'drop') onFiles([...event.dataTransfer.files]);
   });
 
-  useEffect(() => {
+  // A passive effect would run a moment after the drop zone has appeared.
+  useLayoutEffect(() => {
     const controller = new AbortController();
     for (const eventName of ['dragover', 'dragleave', 'drop']) {
       window.addEventListener(eventName, handleDrag, { signal: controller.signal });
