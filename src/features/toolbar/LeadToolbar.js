@@ -48,7 +48,7 @@ export default function LeadToolbar({ onOpenOverlay }) {
   return (
     <View style={styles.toolbar}>
       <AccessHint />
-      <View role="toolbar" style={styles.row}>
+      <View role="toolbar" style={[styles.row, breakpoint === 'compact' && styles.compactRow]}>
         {buttons}
         {isExpanded && (
           <View style={styles.switches}>
@@ -63,6 +63,8 @@ export default function LeadToolbar({ onOpenOverlay }) {
 const styles = StyleSheet.create({
   toolbar: { gap: spacing.xs },
   row: { flexDirection: 'row', justifyContent: 'center' },
+  // Six labels need part of the screen's inset on a phone that is 360 wide.
+  compactRow: { marginHorizontal: -spacing.xs },
   compactButton: { flexGrow: 1 },
   mediumButton: { width: 104 },
   expandedButton: { minWidth: 76, paddingHorizontal: spacing.xxs },
