@@ -33,7 +33,7 @@ test('the lead’s pause, seek and play reach a student', async ({
   await expect.poll(async () => (await readPlayback(classroom)).positionSec).toBeGreaterThan(25);
   await expectPlayersInSync(pages, classroom, PAUSED);
   // The drag was not taken for the swipe that hides the panel.
-  await expect(getButton(leadPage, 'Hide chat and roster')).toBeVisible();
+  await expect(leadPage.getByRole('tablist')).toBeVisible();
 
   await getButton(leadPage, 'Play').tap();
   await expectPlayersInSync(pages, classroom, PLAYING);

@@ -52,7 +52,7 @@ function MediaStatus({ playback, isLead }) {
   if (isLead && !isPhone) return `Everyone ${playback.kind === 'audio' ? 'hears' : 'sees'} this`;
 
   const times = `${formatDuration(positionSec)} / ${formatDuration(playback.durationSec)}`;
-  if (isPlaying) return times;
+  if (isPlaying || isLead) return times;
   return `${hasEnded ? 'Ended' : 'Paused'} · ${times}`;
 }
 

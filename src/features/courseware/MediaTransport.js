@@ -98,7 +98,7 @@ function Time({ text, isFloating = false }) {
 }
 
 const styles = StyleSheet.create({
-  transport: { flex: 2, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  transport: { flex: 1.5, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wideToggle: { minWidth: 104 },
   slider: { flex: 1, height: sizes.touchTarget },
   floatingTime: { position: 'absolute', top: -spacing.xxs, left: sizes.touchTarget + spacing.sm },

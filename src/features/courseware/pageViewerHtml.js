@@ -16,11 +16,11 @@ export const PAGE_VIEWER_HTML = `<!doctype html>
   content="default-src 'none'; img-src https: http:; script-src 'unsafe-inline'; style-src 'unsafe-inline'">
 <style>
   html, body { height: 100%; margin: 0; overflow: hidden; background: ${colors.stage}; }
-  img { display: block; width: 100%; height: 100%; object-fit: contain; }
+  img { position: absolute; top: 0; right: 0; bottom: 0; left: 0; width: 100vw; margin: auto; border-radius: 12px; }
 </style>
 </head>
 <body>
-<main style="height: 100%"></main>
+<main></main>
 <script>
   const container = document.querySelector('main');
   const entryByPage = new Map();
@@ -35,9 +35,10 @@ export const PAGE_VIEWER_HTML = `<!doctype html>
     const entry = entryByPage.get(currentPage);
     if (!entry || !entry.isDecoded) return;
     const { image } = entry;
+    const aspectRatio = image.naturalWidth / image.naturalHeight;
+    image.style.maxWidth = aspectRatio * 100 + 'vh';
     container.textContent = '';
     container.appendChild(image);
-    const aspectRatio = image.naturalWidth / image.naturalHeight;
     sendMessage({ type: 'shown', page: currentPage, aspectRatio });
   }
 

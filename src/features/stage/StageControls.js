@@ -14,6 +14,7 @@ import RaisedHandBadge from '../roster/RaisedHandBadge';
 export default function StageControls({ layoutState, inset, hasPanelButton, onLeave }) {
   const { isFullScreen, isPanelVisible, setFullScreen, setPanelOpen } = layoutState;
   const isHandRaised = useClassroom(state => state.self.handRaised);
+  const hasCourseware = useClassroom(state => state.playback !== null);
   const { breakpoint, isPhone } = useLayout();
   const hasTopBarContent = breakpoint === 'compactHeight' && !isFullScreen;
 
@@ -35,6 +36,7 @@ export default function StageControls({ layoutState, inset, hasPanelButton, onLe
           icon="sidebar"
           label={isPanelVisible ? 'Hide chat and roster' : 'Show chat and roster'}
           onPress={() => setPanelOpen(!isPanelVisible)}
+          style={hasCourseware && styles.raisedButton}
         />
       )}
       <IconButton
@@ -42,7 +44,7 @@ export default function StageControls({ layoutState, inset, hasPanelButton, onLe
         icon={isFullScreen ? 'minimize-2' : 'maximize-2'}
         label={isFullScreen ? 'Exit full screen' : 'Full screen'}
         onPress={() => setFullScreen(!isFullScreen)}
-        style={isFullScreen && styles.exitButton}
+        style={(isFullScreen || hasCourseware) && styles.raisedButton}
       />
       {hasTopBarContent && <LeaveButton onPress={onLeave} />}
     </View>
@@ -79,7 +81,7 @@ const styles = StyleSheet.create({
   },
   status: { flex: 1, alignItems: 'flex-start', gap: spacing.xs, pointerEvents: 'box-none' },
   handBadge: { marginTop: (sizes.touchTarget - 26) / 2 },
-  exitButton: { backgroundColor: colors.stageRaised },
+  raisedButton: { backgroundColor: colors.stageRaised },
   pill: {
     maxWidth: '100%',
     minHeight: 36,

@@ -19,7 +19,7 @@ export default function StageFooter({ playback, layout, onChoosePage, setSwipeEn
     <View
       style={[
         styles.footer,
-        { padding: isPhone ? spacing.xxs : spacing.sm },
+        isPhone && styles.phoneFooter,
         { minHeight: layout.footerMinHeight, marginRight: layout.reservedWidth },
         layout.isCoursewareAlone && styles.fullScreenFooter,
       ]}
@@ -36,6 +36,7 @@ export default function StageFooter({ playback, layout, onChoosePage, setSwipeEn
 }
 
 const styles = StyleSheet.create({
-  footer: { justifyContent: 'center' },
+  footer: { justifyContent: 'center', padding: spacing.sm },
+  phoneFooter: { padding: spacing.xxs },
   fullScreenFooter: { paddingHorizontal: spacing.sm, paddingBottom: 0 },
 });

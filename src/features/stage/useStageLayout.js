@@ -42,8 +42,7 @@ export function useStageLayout(layoutState, { isCoursewareLarge, hasSmallTile })
     },
     footerMinHeight: isSmallTileBelow ? smallTileSize.height + 1.5 * inset - padding : 0,
     hasSingleRowFooter: isCoursewareAlone ? breakpoint !== 'compact' : isSmallTileBeside,
-    // On a phone, a second button would cover too much of the page. The swipe still works.
-    hasPanelButton:
-      !isFullScreen && !(isCoursewareLarge && isPanelVisible && breakpoint === 'compact'),
+    // A second button would cover too much of the page. The swipe still works.
+    hasPanelButton: !isFullScreen && !(isCoursewareLarge && isPanelVisible && !isShort),
   };
 }

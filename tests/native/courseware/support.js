@@ -6,7 +6,7 @@ import { addCourseware } from '../../support/courseware.js';
 import { enterAsLead, enterAsStudent, runRemotely } from '../classroom/support.js';
 import { pressButton } from '../support/index.js';
 
-export async function pickFile({ name }) {
+async function pickFile({ name }) {
   await pressButton('Courseware');
   await pressButton(new RegExp(`^${name}`));
 }
