@@ -54,6 +54,16 @@ beforeEach(async () => {
   await setInspection(room.lead, true);
 });
 
+test('inspection turns off when the lead leaves', async () => {
+  await room.call('leaveClassroom', room.lead);
+  await expectRefusal(requestUpload(room.student), 'inspection-off');
+});
+
+test('inspection turns off when the lead joins again as an observer', async () => {
+  await room.join(room.teacher, 'observer');
+  await expectRefusal(requestUpload(room.student), 'inspection-off');
+});
+
 describe('setInspection', () => {
   test('refuses a student', async () => {
     await expectRefusal(setInspection(room.student, false), 'lead-required');

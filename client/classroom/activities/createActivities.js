@@ -11,8 +11,8 @@ async function storeResponse(reference, response) {
   try {
     await setDoc(reference, response);
   } catch (error) {
-    const snapshot = await getDocFromServer(reference);
-    if (!snapshot.exists()) throw error;
+    // The rules refuse to read a response that does not exist.
+    await getDocFromServer(reference).catch(() => Promise.reject(error));
   }
 }
 

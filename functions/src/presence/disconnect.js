@@ -1,5 +1,6 @@
 import { readDocuments } from '../documents.js';
 import { closeConnectedInterval } from '../lessons/attendance.js';
+import { NO_LEAD } from './lead.js';
 import { LOWERED_HAND, OFF_STAGE } from './participantFields.js';
 
 /** Reads everything that joining and disconnecting decide on, in one round trip. */
@@ -52,5 +53,5 @@ export async function removeParticipant(transaction, refs, presence) {
     authTime: null,
     classRole: isLead ? 'observer' : classRole,
   });
-  if (isLead) transaction.update(refs.classroom, { leadTeacherId: null });
+  if (isLead) transaction.update(refs.classroom, NO_LEAD);
 }

@@ -18,7 +18,7 @@ import {
   requireMode,
   requireResumable,
 } from './joinChecks.js';
-import { demoteLead, readOtherLead } from './lead.js';
+import { demoteLead, NO_LEAD, readOtherLead } from './lead.js';
 import { INITIAL_DEVICE_FIELDS, LOWERED_HAND, OFF_STAGE } from './participantFields.js';
 import { ensurePresenceCheck } from './presenceChecks.js';
 
@@ -56,7 +56,7 @@ async function startVisit(transaction, refs, presence, { input, caller }) {
   if (isLead) {
     assignLessonLead(transaction, refs, classroom, caller.id);
   } else if (classroom.leadTeacherId === caller.id) {
-    transaction.update(refs.classroom, { leadTeacherId: null });
+    transaction.update(refs.classroom, NO_LEAD);
   }
   if (presence.feed) transaction.delete(refs.feeds.doc(caller.id));
 

@@ -2,6 +2,9 @@ import { ErrorReason } from '../../shared/errorReasons.js';
 import { Refusal } from '../calls/refusals.js';
 import { readDocuments } from '../documents.js';
 
+// Without a lead nobody could turn photo inspection off, so it ends with them.
+export const NO_LEAD = { leadTeacherId: null, inspectionOn: false, inspectionStartedAt: null };
+
 /** Resolves to the participant who is lead, or to undefined if that is nobody or the caller. */
 export async function readOtherLead(reader, refs, classroom, caller) {
   const { leadTeacherId } = classroom;
