@@ -15,6 +15,7 @@ let room;
 let ref;
 
 const readRecord = () => room.readRecord(ref.id);
+const claimRecord = async () => claimJob(await ref.get());
 
 beforeEach(async () => {
   freezeClock();
@@ -24,18 +25,19 @@ beforeEach(async () => {
 });
 
 test('only one of two converters claims a record', async () => {
-  const jobs = await Promise.all([claimJob(ref), claimJob(ref)]);
+  const snapshot = await ref.get();
+  const jobs = await Promise.all([claimJob(snapshot), claimJob(snapshot)]);
   expect(jobs.filter(Boolean)).toHaveLength(1);
 });
 
 test('an expired lease returns the record to the queue', async () => {
-  await claimJob(ref);
+  await claimRecord();
   await room.sweepAfter(LEASE_DURATION_MS);
   expect(await readRecord()).toMatchObject({ status: 'queued', attemptCount: 1 });
 });
 
 test('a renewed lease outlasts its first duration', async () => {
-  const job = await claimJob(ref);
+  const job = await claimRecord();
   await room.sweepAfter(LEASE_DURATION_MS - 1);
   await renewLease(job);
   await room.sweepAfter(LEASE_DURATION_MS - 1);
@@ -44,7 +46,7 @@ test('a renewed lease outlasts its first duration', async () => {
 
 test('the third expired lease is final', async () => {
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex += 1) {
-    await claimJob(ref);
+    await claimRecord();
     await room.sweepAfter(LEASE_DURATION_MS);
   }
   expect(await readRecord()).toMatchObject({
@@ -55,15 +57,15 @@ test('the third expired lease is final', async () => {
 });
 
 test('a converter that has lost its lease cannot complete the record', async () => {
-  const staleJob = await claimJob(ref);
+  const staleJob = await claimRecord();
   await room.sweepAfter(LEASE_DURATION_MS);
-  await claimJob(ref);
+  await claimRecord();
   await completeJob(staleJob, { pageCount: 1 });
   expect(await readRecord()).toMatchObject({ status: 'converting', pageCount: null });
 });
 
 test('completing a deleted record does not bring it back', async () => {
-  const job = await claimJob(ref);
+  const job = await claimRecord();
   await room.call('deleteCourseware', room.teacher, { coursewareId: ref.id });
   await completeJob(job, { pageCount: 1 });
   expect(await readRecord()).toBeUndefined();

@@ -13,7 +13,7 @@ const INSPECTION_TIMEOUT_MS = 30_000;
 const RENDER_TIMEOUT = { baseMs: 60_000, perPageMs: 3_000 };
 const MAX_PROCESS_COUNT = 8;
 // Pages differ in cost, so equal shares would leave processors idle. Each range costs a process start.
-const RANGES_PER_PROCESS = 3;
+const RANGES_PER_PROCESS = 2;
 const MIN_RANGE_PAGE_COUNT = 3;
 
 export const RENDER_ARGUMENTS = [

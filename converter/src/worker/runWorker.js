@@ -56,7 +56,7 @@ export async function runWorker(services, signal) {
 
   async function runNextJob(kinds) {
     const snapshot = await waitForDocument(queryNextQueued(firestore, kinds), signal);
-    const job = snapshot && (await claimJob(snapshot.ref));
+    const job = snapshot && (await claimJob(snapshot));
     if (!job) return;
     await sleepUntilAborted((job.record.attemptCount - 1) * RETRY_DELAY_MS, signal);
     await runJob(services, job, signal);

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { GrpcStatus } from 'firebase-admin/firestore';
+
 import { CoursewareStatus } from '../../shared/courseware.js';
 import { FailureReason } from '../../shared/coursewareUploads.js';
 import { runForEach } from '../concurrency.js';
@@ -19,20 +21,20 @@ function queryByStatus(firestore, status) {
   return firestore.collectionGroup('courseware').where('status', '==', status);
 }
 
-/** Updates the record at `ref` with `getFields(record)`, unless that is null. Resolves to the result. */
+/** Updates the record at `ref` with `getFields(record)`, unless that is null. Resolves to whether it did. */
 function updateRecord(ref, getFields) {
   return ref.firestore.runTransaction(async transaction => {
     const [record] = await readDocuments(transaction, ref);
     const fields = record && getFields(record);
-    if (!fields) return null;
+    if (!fields) return false;
     transaction.update(ref, fields);
-    return { ...record, ...fields };
+    return true;
   });
 }
 
 /** Resolves to false, and writes nothing, if the record is deleted or the job has lost its lease. */
-async function updateJob({ ref, record: { leaseId } }, fields) {
-  return (await updateRecord(ref, record => (record.leaseId === leaseId ? fields : null))) !== null;
+function updateJob({ ref, record: { leaseId } }, fields) {
+  return updateRecord(ref, record => (record.leaseId === leaseId ? fields : null));
 }
 
 function getFailureFields(failureReason) {
@@ -53,18 +55,26 @@ export function queryNextQueued(firestore, kinds) {
     .limit(1);
 }
 
-/** Resolves to a job, or to null if the record at `ref` is no longer queued. */
-export async function claimJob(ref) {
-  const record = await updateRecord(ref, ({ status, attemptCount }) => {
-    if (status !== CoursewareStatus.QUEUED) return null;
-    return {
-      status: CoursewareStatus.CONVERTING,
-      attemptCount: attemptCount + 1,
-      leaseId: randomUUID(),
-      leaseExpiresAtMs: Date.now() + LEASE_DURATION_MS,
-    };
-  });
-  return record && { ref, record, address: { roomId: record.classroomId, coursewareId: ref.id } };
+/**
+ * Resolves to a job, or to null if the queued record has changed since `snapshot`. Idle converters all
+ * claim at once. Their transactions would deadlock and back off, so this uses a precondition.
+ */
+export async function claimJob(snapshot) {
+  const { ref, updateTime } = snapshot;
+  const fields = {
+    status: CoursewareStatus.CONVERTING,
+    attemptCount: snapshot.get('attemptCount') + 1,
+    leaseId: randomUUID(),
+    leaseExpiresAtMs: Date.now() + LEASE_DURATION_MS,
+  };
+  try {
+    await ref.update(fields, { lastUpdateTime: updateTime });
+  } catch (error) {
+    if ([GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND].includes(error.code)) return null;
+    throw error;
+  }
+  const record = { ...snapshot.data(), ...fields };
+  return { ref, record, address: { roomId: record.classroomId, coursewareId: ref.id } };
 }
 
 export function renewLease(job) {
