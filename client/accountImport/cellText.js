@@ -7,12 +7,11 @@ const TEXT_PREFIX_PATTERN = /^'(?=[=+\-@]|\d+$)/;
 // A CSV parser leaves the quotes of a field that follows a delimiter and a space.
 const PADDED_QUOTES_PATTERN = /^\s+"(.*)"\s*$/;
 
-const MISSING_VALUE_PATTERN = /^(NULL|null|\\N|N\/A|n\/a|NaN|-+|#[A-Z/0]+[!?]?)$/;
+const MISSING_VALUE_PATTERN = /^(NULL|null|\\N|N\/A|n\/a|NaN|-+)$/;
+const SPREADSHEET_ERROR_PATTERN =
+  /^#(N\/A|NAME\?|GETTING_DATA|(BLOCKED|BUSY|CALC|CONNECT|DIV\/0|ERROR|FIELD|NULL|NUM|REF|SPILL|UNKNOWN|VALUE)!)$/;
 
-// UTF-8 that was once read as Windows-1252: a lead byte, then its continuation bytes.
-const CONTINUATION = '[\\u0080-\\u00BF€‚ƒ„…†‡ˆ‰Š‹ŒŽ‘’“”•–—˜™š›œžŸ]';
-const MOJIBAKE_PATTERN = new RegExp(`[ÂÃÄÅÎÐÑ×ØÙ]${CONTINUATION}|[à-ï]${CONTINUATION}{2}`);
-const LOST_CHARACTER_PATTERN = /[?\uFFFD\p{Cc}]/u;
+export const isSpreadsheetError = text => SPREADSHEET_ERROR_PATTERN.test(text);
 
 export function isEmptyCell(cell) {
   return String(cell ?? '').trim() === '';
@@ -26,7 +25,21 @@ export function getCellText(cell) {
     .trim()
     .replace(TEXT_FORMULA_PATTERN, '$1')
     .replace(TEXT_PREFIX_PATTERN, '');
-  return MISSING_VALUE_PATTERN.test(text) ? '' : text;
+  return MISSING_VALUE_PATTERN.test(text) || isSpreadsheetError(text) ? '' : text;
+}
+
+/**
+ * Returns `cell` with only the file's own syntax removed: ="007", and the padding after a delimiter
+ * if `isPaddedRow`.
+ */
+export function getVerbatimText(cell, isPaddedRow) {
+  const text = String(cell ?? '');
+  const unpaddedText = isPaddedRow ? text.replace(PADDED_QUOTES_PATTERN, '$1').trimStart() : text;
+  return unpaddedText.replace(TEXT_FORMULA_PATTERN, '$1');
+}
+
+export function hasHiddenCharacters(text) {
+  return text !== text.replace(INVISIBLE_PATTERN, '').trim();
 }
 
 /** Like getCellText, on one line, with single spaces and composed accents. */
@@ -41,9 +54,4 @@ export function getCellKeyword(cell) {
     .toLowerCase()
     .replace(/\(.*\)/, '')
     .replace(/[^\p{L}\p{N}]/gu, '');
-}
-
-/** True for text that an earlier save in the wrong encoding has damaged. */
-export function isGarbled(text) {
-  return LOST_CHARACTER_PATTERN.test(text) || MOJIBAKE_PATTERN.test(text);
 }

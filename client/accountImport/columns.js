@@ -1,7 +1,7 @@
-import { getCellKeyword } from './cellText.js';
+import { getCellKeyword, getCellText } from './cellText.js';
 import { ImportFileError } from './importFileError.js';
 
-// The titles of each field, as getCellKeyword leaves them. When a file has several, the first wins:
+// The titles of each field, as getTitleKeyword leaves them. When a file has several, the first wins:
 // a School Data Sync file has a Username, a SIS ID and a Student Number.
 const TITLES_BY_FIELD = {
   loginId: [
@@ -11,18 +11,16 @@ const TITLES_BY_FIELD = {
     'login',
     'userid',
     'studentid',
-    'teacherid',
     'id',
     'studentnumber',
-    'teachernumber',
     'sisid',
     'sourcedid',
     'email',
     'emailaddress',
   ],
-  displayName: ['displayname', 'fullname', 'studentname', 'teachername', 'name'],
-  givenName: ['givenname', 'firstname', 'forename'],
-  familyName: ['familyname', 'lastname', 'surname'],
+  displayName: ['displayname', 'fullname', 'studentname', 'name'],
+  givenName: ['givenname', 'firstname', 'forename', 'studentfirstname'],
+  familyName: ['familyname', 'lastname', 'surname', 'studentlastname'],
   role: ['role'],
   password: ['password'],
   groups: ['class', 'classes', 'classname', 'group', 'groups', 'homeroom', 'section', 'form'],
@@ -30,26 +28,67 @@ const TITLES_BY_FIELD = {
   isEnabled: ['enableduser'],
 };
 
+// In a list of students, these columns describe each child's teacher.
+const TEACHER_ID_TITLES = ['teacherid', 'teachernumber'];
+const TEACHER_NAME_TITLES = ['teachername'];
+
+// As in "Name (Parent)" and "ID (Teacher)".
+const RELATIVE_NOTE_PATTERN = /\(.*(parent|guardian|carer|mother|father|emergency|contact).*\)/i;
+const TEACHER_NOTE_PATTERN = /\(\s*teacher\s*\)/i;
+
 const MAX_ROWS_ABOVE_HEADER = 100;
 
-function findColumnIndexes(titles) {
+function getTitleKeyword(cell) {
+  const text = getCellText(cell);
+  if (RELATIVE_NOTE_PATTERN.test(text)) return '';
+  return (TEACHER_NOTE_PATTERN.test(text) ? 'teacher' : '') + getCellKeyword(text);
+}
+
+function findIndexes(titles, titlesByField) {
   const indexByField = {};
-  for (const [field, knownTitles] of Object.entries(TITLES_BY_FIELD)) {
+  for (const [field, knownTitles] of Object.entries(titlesByField)) {
     const title = knownTitles.find(knownTitle => titles.includes(knownTitle));
     if (title) indexByField[field] = titles.indexOf(title);
   }
+  return indexByField;
+}
 
-  // Beside "Surname" alone, "Name" is the given name, and beside "First name" alone the family name.
-  const missingParts = ['givenName', 'familyName'].filter(part => !(part in indexByField));
-  if (missingParts.length !== 1 || titles[indexByField.displayName] !== 'name') return indexByField;
+/** Teacher titles give only the fields that `indexByField` lacks, and none in a list of students. */
+function addTeacherColumns(titles, indexByField) {
+  if (Object.values(indexByField).some(index => titles[index].startsWith('student'))) {
+    return indexByField;
+  }
+  const hasNamePart = 'givenName' in indexByField || 'familyName' in indexByField;
+  const teacherIndexes = findIndexes(titles, {
+    loginId: TEACHER_ID_TITLES,
+    displayName: hasNamePart ? [] : TEACHER_NAME_TITLES,
+  });
+  return { ...teacherIndexes, ...indexByField };
+}
+
+function findColumnIndexes(titles) {
+  const indexByField = addTeacherColumns(titles, findIndexes(titles, TITLES_BY_FIELD));
+
+  // Beside "Surname" or "First name" alone, "Name" is either the other part or the full name.
   const { displayName, ...otherIndexes } = indexByField;
-  return { ...otherIndexes, [missingParts[0]]: displayName };
+  const hasGivenName = 'givenName' in indexByField;
+  const hasFamilyName = 'familyName' in indexByField;
+  if (hasGivenName === hasFamilyName || titles[displayName] !== 'name') return indexByField;
+  return { ...otherIndexes, [hasGivenName ? 'familyOrFullName' : 'givenOrFullName']: displayName };
 }
 
 export function isHeaderRow(cells) {
-  const indexByField = findColumnIndexes(cells.map(getCellKeyword));
-  const hasName = 'displayName' in indexByField || 'givenName' in indexByField;
+  const indexByField = findColumnIndexes(cells.map(getTitleKeyword));
+  const hasName = ['displayName', 'givenName', 'givenOrFullName'].some(
+    field => field in indexByField
+  );
   return hasName && 'loginId' in indexByField;
+}
+
+/** Returns a predicate for rows that have the titles of `headerCells` in the same columns. */
+export function createHeaderMatcher(headerCells) {
+  const titles = headerCells.map(getTitleKeyword);
+  return cells => titles.every((title, index) => getTitleKeyword(cells[index]) === title);
 }
 
 /** Returns the index of the first row that names an ID column and a name column, or -1. */
@@ -66,7 +105,7 @@ export function createMissingHeaderError() {
 
 /** Returns the column index of each field that `headerCells` has. */
 export function mapColumns(headerCells) {
-  const titles = headerCells.map(getCellKeyword);
+  const titles = headerCells.map(getTitleKeyword);
   const indexByField = findColumnIndexes(titles);
   for (const index of Object.values(indexByField)) {
     const lastIndex = titles.lastIndexOf(titles[index]);

@@ -4,9 +4,19 @@ import {
   getNameProblem,
   getPasswordProblem,
 } from '@chalkbell/functions/shared/accounts';
+import { PASSWORD_LENGTH } from '@chalkbell/functions/shared/limits';
 
 import { parseGroups } from '../admin/groups.js';
-import { getCellKeyword, getCellText, getCellWords, isGarbled } from './cellText.js';
+import {
+  getCellKeyword,
+  getCellText,
+  getCellWords,
+  getVerbatimText,
+  hasHiddenCharacters,
+  isSpreadsheetError,
+} from './cellText.js';
+import { isGarbled } from './garbledText.js';
+import { NAME_FIELDS, parseName } from './parseName.js';
 
 // A teacher can see inspection photos, so "staff", "aide" and "administrator" are not assumed to be one.
 const NAMES_BY_ROLE = {
@@ -28,13 +38,6 @@ const FALSE_VALUES = ['false', 'no', 'n', '0'];
 // A spreadsheet shows a long number as 1.23457E+11, and saves it so.
 const ROUNDED_NUMBER_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
 const MAX_EXACT_NUMBER = 1e15;
-
-const FAMILY_NAME_FIRST_PATTERN = /^[\p{sc=Han}\p{sc=Hangul}\p{sc=Hiragana}]+$/u;
-
-function joinName(givenName, familyName) {
-  if (FAMILY_NAME_FIRST_PATTERN.test(familyName + givenName)) return familyName + givenName;
-  return `${givenName} ${familyName}`.trim();
-}
 
 function parseRole(roleName, defaultRole) {
   if (roleName === '') return defaultRole;
@@ -73,12 +76,29 @@ function getPlausibilityProblem(record, displayName) {
   return /\p{L}/u.test(displayName) ? undefined : `The name “${displayName}” has no letters.`;
 }
 
-function getGarbledProblem(texts) {
-  const garbledText = texts.find(isGarbled);
+function getGarbledProblem(record) {
+  const field = [...NAME_FIELDS, 'loginId', 'groups'].find(name => isGarbled(record[name]));
   return (
-    garbledText &&
-    `“${garbledText}” has garbled letters. Export the file again as “CSV UTF-8” or .xlsx.`
+    field &&
+    `“${getCellWords(record[field])}” has garbled letters. Export the file again as “CSV UTF-8” or .xlsx.`
   );
+}
+
+/** Returns null for an empty cell, and for a placeholder such as N/A that is too short to be a password. */
+function parsePassword({ password: cell, ...otherCells }) {
+  const isPaddedRow = Object.values(otherCells).some(otherCell => /^ +\S/.test(otherCell));
+  const password = getVerbatimText(cell, isPaddedRow);
+  const isPlaceholder = getCellText(cell) === '' && password.trim().length < PASSWORD_LENGTH.min;
+  return isPlaceholder && !isSpreadsheetError(password) ? null : password;
+}
+
+function getPasswordCellProblem(password) {
+  if (password === null) return undefined;
+  if (isSpreadsheetError(password)) return `The password is the spreadsheet error ${password}.`;
+  if (hasHiddenCharacters(password)) {
+    return 'The password starts or ends with a space, or has an invisible character. Enter it again.';
+  }
+  return getPasswordProblem(password);
 }
 
 /**
@@ -89,12 +109,10 @@ export function parseAccountRow(record, defaultRole) {
   const roleName = getCellWords(record.role);
   const account = {
     loginId: getCellWords(record.loginId),
-    displayName:
-      getCellWords(record.displayName) ||
-      joinName(getCellWords(record.givenName), getCellWords(record.familyName)),
+    displayName: parseName(record),
     role: parseRole(roleName, defaultRole),
     groups: parseGroups(getCellWords(record.groups)),
-    password: getCellText(record.password) || null,
+    password: parsePassword(record),
   };
   const { loginId, displayName, role, groups, password } = account;
 
@@ -105,10 +123,10 @@ export function parseAccountRow(record, defaultRole) {
     getConversionProblem('password', record.password) ??
     getLoginIdProblem(loginId) ??
     getNameProblem(displayName) ??
-    getGarbledProblem([displayName, loginId, ...groups]) ??
+    getGarbledProblem(record) ??
     getPlausibilityProblem(record, displayName) ??
     getRoleProblem(roleName, role) ??
     getGroupsProblem(groups) ??
-    (password === null ? undefined : getPasswordProblem(password));
+    getPasswordCellProblem(password);
   return reason ? { reason } : { account };
 }

@@ -1,7 +1,7 @@
 import { getGroupsProblem, normalizeLoginId } from '@chalkbell/functions/shared/accounts';
 
 import { isEmptyCell } from './cellText.js';
-import { findHeaderIndex, isHeaderRow, mapColumns } from './columns.js';
+import { createHeaderMatcher, findHeaderIndex, isHeaderRow, mapColumns } from './columns.js';
 import { ImportFileError, MissingRoleError } from './importFileError.js';
 import { parseAccountRow } from './parseAccountRow.js';
 import { readCsvTable } from './readCsvTable.js';
@@ -42,14 +42,23 @@ function requireRowCount(rowCount) {
   }
 }
 
-/** A workbook can show the number 123 as 00123, and only the number can be read. */
+function requireSingleTable(rows) {
+  const secondHeader = rows.find(({ cells }) => isHeaderRow(cells));
+  if (!secondHeader) return;
+  throw new ImportFileError(
+    `Row ${secondHeader.rowNumber} starts a second table with different column titles. Save each ` +
+      'table as its own file and import them one at a time.'
+  );
+}
+
+/** A workbook can show the number 123 as 00123 or S00123, and only the number can be read. */
 function requireTextIds(rows, { loginId, password }) {
   const hasNumber = ({ cells }) => [loginId, password].some(i => typeof cells[i] === 'number');
   const numericRow = rows.find(hasNumber);
   if (!numericRow) return;
   throw new ImportFileError(
-    `Row ${numericRow.rowNumber} stores its ID or password as a number, and this workbook pads ` +
-      'numbers with zeros that would be lost. Save it as “CSV UTF-8”, which keeps them.'
+    `Row ${numericRow.rowNumber} stores its ID or password as a number, and this workbook shows ` +
+      'numbers with added zeros or letters that would be lost. Save it as “CSV UTF-8”, which keeps them.'
   );
 }
 
@@ -112,15 +121,15 @@ export async function readAccountFile(file, { defaultRole } = {}) {
   const loginIdTitle = headerCells[indexByField.loginId];
 
   // A printed report repeats its header on each page.
-  const isRepeatedHeader = cells =>
-    cells[indexByField.loginId] === loginIdTitle && isHeaderRow(cells);
+  const isRepeatedHeader = createHeaderMatcher(headerCells);
   const rows = table.rows
     .map((cells, index) => ({ rowNumber: index + 1, cells }))
     .slice(headerIndex + 1)
     .filter(({ cells }) => !cells.every(isEmptyCell) && !isRepeatedHeader(cells));
 
   requireRowCount(rows.length);
-  if (table.hasZeroPaddingFormat) requireTextIds(rows, indexByField);
+  requireSingleTable(rows);
+  if (table.hasIdFormat) requireTextIds(rows, indexByField);
   if (!('role' in indexByField) && !defaultRole) throw new MissingRoleError();
   return {
     ...parseRows(rows, { headerCells, indexByField, defaultRole }),

@@ -3,11 +3,11 @@ import readXlsxFile from 'read-excel-file/universal';
 
 import { createMissingHeaderError, findHeaderIndex } from './columns.js';
 import { ImportFileError } from './importFileError.js';
+import { isIdFormat, readFormatCodes } from './numberFormats.js';
 
 // 20,000 rows of 30 columns unpack to about 30 MB.
 const MAX_UNPACKED_BYTE_COUNT = 150 * 2 ** 20;
 const STYLES_PATH = 'xl/styles.xml';
-const ZERO_PADDING_FORMAT_PATTERN = /<(\w+:)?numFmt\b[^>]*formatCode="0{2,}["\\-]/;
 
 /** read-excel-file does not report number formats, and unpacks an archive of any size. */
 function inspectArchive(bytes) {
@@ -22,7 +22,7 @@ function inspectArchive(bytes) {
     },
   });
   const styles = files[STYLES_PATH] ? strFromU8(files[STYLES_PATH]) : '';
-  return { hasZeroPaddingFormat: ZERO_PADDING_FORMAT_PATTERN.test(styles) };
+  return { hasIdFormat: readFormatCodes(styles).some(isIdFormat) };
 }
 
 async function readWorkbook(bytes) {
@@ -38,9 +38,9 @@ async function readWorkbook(bytes) {
   }
 }
 
-/** Resolves to `{rows, hasZeroPaddingFormat}`. A cell is a string, number, boolean, Date or null. */
+/** Resolves to `{rows, hasIdFormat}`. A cell is a string, number, boolean, Date or null. */
 export async function readXlsxTable(bytes) {
-  const { sheets, hasZeroPaddingFormat } = await readWorkbook(bytes);
+  const { sheets, hasIdFormat } = await readWorkbook(bytes);
   const accountSheets = sheets.filter(({ data }) => findHeaderIndex(data) !== -1);
   if (accountSheets.length === 0) throw createMissingHeaderError();
   if (accountSheets.length > 1) {
@@ -50,5 +50,5 @@ export async function readXlsxTable(bytes) {
         'one at a time.'
     );
   }
-  return { rows: accountSheets[0].data, hasZeroPaddingFormat };
+  return { rows: accountSheets[0].data, hasIdFormat };
 }
