@@ -5,7 +5,7 @@ import { ImportFileError, MissingRoleError } from '@chalkbell/client/accountImpo
 import { readAccountFile } from '@chalkbell/client/accountImport/readAccountFile';
 import { ACCOUNT_ROLES } from '@chalkbell/functions/shared/accounts';
 
-import { CommandError, printOutput, runCommand } from './runCommand.js';
+import { CommandError, printOutput, printStatus, runCommand } from './runCommand.js';
 
 const USAGE = `Usage: npm run accounts:import -- <file.csv | file.xlsx> [options]
 
@@ -59,6 +59,7 @@ await runCommand(
   async ({ values, positionals }) => {
     if (positionals.length !== 1) throw new CommandError(USAGE);
     const contents = await readInputFile(resolvePath(positionals[0]), values.role?.toLowerCase());
+    printStatus(`Account IDs come from the "${contents.loginIdTitle}" column.`);
     if (values['dry-run']) {
       printDryRun(contents);
       return;

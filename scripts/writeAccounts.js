@@ -1,17 +1,12 @@
 import { appendFileSync, rmSync, writeFileSync } from 'node:fs';
 
-import {
-  createAccountImport,
-  summarizeImport,
-} from '@chalkbell/client/accountImport/importAccounts';
+import { summarizeImport } from '@chalkbell/client/accountImport/importAccounts';
 import { formatCsv, formatCsvRows } from '@chalkbell/client/admin/formatCsv';
-import { selectNewPasswords } from '@chalkbell/client/admin/passwordBatch';
 import { getPasswordCsvRow, PASSWORD_CSV_HEADER } from '@chalkbell/client/admin/passwordExports';
-import { markPasswordsSaved } from '@chalkbell/functions/src/schools/confirmPasswordsSaved';
-import { createSchoolAccounts } from '@chalkbell/functions/src/schools/createAccounts';
 
 import { connectToProject, findSchool } from './firebaseProject.js';
 import { CommandError, printOutput, printStatus } from './runCommand.js';
+import { runImport } from './runImport.js';
 
 const PROGRESS_ROW_INTERVAL = 200;
 
@@ -30,41 +25,50 @@ function printSummary({ createdCount, existingCount, skippedRows }) {
   );
 }
 
+function formatFailure(error, unsavedLoginIds) {
+  const summary = `Failed: ${error.message}\nRun the command again to import the remaining rows.`;
+  if (unsavedLoginIds.length === 0) return summary;
+  return (
+    `${summary}\nThese accounts may exist without a saved password: ${unsavedLoginIds.join(', ')}. ` +
+    'On the website, reset each one that is missing from the next passwords file.'
+  );
+}
+
 /** Creates the accounts from readAccountFile, and appends each password to its file once it is set. */
 export async function writeAccounts(contents, { projectId, schoolId, passwordsPath }) {
   const services = connectToProject(projectId);
   const school = await findSchool(services, schoolId);
   createPasswordsFile(passwordsPath);
 
-  const batch = createAccountImport(contents.accounts, input =>
-    createSchoolAccounts(services, school.id, input)
-  );
-  let doneCount = 0;
-  async function handleResults(results) {
-    const newPasswords = selectNewPasswords(results);
-    if (newPasswords.length > 0) {
-      appendFileSync(passwordsPath, formatCsvRows(newPasswords.map(getPasswordCsvRow)));
-      const accountIds = newPasswords.map(({ id }) => id);
-      await markPasswordsSaved(services, school.id, { batchId: batch.batchId, accountIds });
-    }
-    doneCount += results.length;
-    if (doneCount % PROGRESS_ROW_INTERVAL === 0) printStatus(`${doneCount} of ${batch.totalCount}`);
+  let passwordCount = 0;
+  function savePasswords(newPasswords) {
+    appendFileSync(passwordsPath, formatCsvRows(newPasswords.map(getPasswordCsvRow)));
+    passwordCount += newPasswords.length;
+  }
+
+  const { accounts, skippedRows } = contents;
+  function printProgress(doneCount) {
+    if (doneCount % PROGRESS_ROW_INTERVAL === 0) printStatus(`${doneCount} of ${accounts.length}`);
   }
 
   // Ctrl-C lets the calls in flight finish, so that their passwords reach the file.
   const controller = new AbortController();
   process.on('SIGINT', () => controller.abort());
 
-  printStatus(`Importing ${batch.totalCount} accounts into ${school.name}.`);
-  try {
-    await batch.run({ signal: controller.signal, onResults: handleResults });
-  } finally {
-    printSummary(summarizeImport(batch.getResults(), contents.skippedRows));
-    const passwordCount = selectNewPasswords(batch.getResults()).length;
-    if (passwordCount === 0) rmSync(passwordsPath);
-    else printOutput(`${passwordCount} generated passwords are in ${passwordsPath}`);
-  }
-  if (doneCount < batch.totalCount) {
+  printStatus(`Importing ${accounts.length} accounts into ${school.name}.`);
+  const { results, unsavedLoginIds, error } = await runImport(services, school.id, {
+    accounts,
+    savePasswords,
+    onProgress: printProgress,
+    signal: controller.signal,
+  });
+
+  printSummary(summarizeImport(results, skippedRows));
+  if (passwordCount === 0) rmSync(passwordsPath);
+  else printOutput(`${passwordCount} generated passwords are in ${passwordsPath}`);
+
+  if (error) throw new CommandError(formatFailure(error, unsavedLoginIds));
+  if (results.length < accounts.length) {
     throw new CommandError('Interrupted. Run the command again to import the remaining rows.');
   }
 }

@@ -24,8 +24,8 @@ export function createPasswordBatch(accounts, sendEntries) {
   }));
   const resultByEntry = new Map();
 
-  /** Sends each entry that has no result yet. `onResults(results)` follows each response. */
-  function run({ signal, onResults } = {}) {
+  /** Sends each entry that has no result yet, `chunkSize` a call. `onResults(results)` follows each response. */
+  function run({ signal, onResults, chunkSize = MAX_PASSWORDS_PER_CALL } = {}) {
     async function sendChunk(chunk) {
       const responses = await sendEntries(batchId, chunk);
       const results = chunk.map((entry, index) => ({ ...entry, ...responses[index] }));
@@ -34,7 +34,7 @@ export function createPasswordBatch(accounts, sendEntries) {
     }
     const pendingEntries = entries.filter(entry => !resultByEntry.has(entry));
     return sendInChunks(pendingEntries, sendChunk, {
-      chunkSize: MAX_PASSWORDS_PER_CALL,
+      chunkSize,
       concurrency: CONCURRENT_CALL_COUNT,
       signal,
     });

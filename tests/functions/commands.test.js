@@ -52,6 +52,12 @@ test('a dry run prints JSON and needs no settings', async () => {
   });
 });
 
+test('the ID column is named on stderr', async () => {
+  const args = ['scripts/importAccounts.js', path.join(directory, 'roster.csv'), '--dry-run'];
+  const { stderr } = await promisify(execFile)(process.execPath, args);
+  expect(stderr).toContain('"Username" column');
+});
+
 test('a file without a role column names --role', async () => {
   await writeFile(path.join(directory, 'roster.csv'), 'Username,Name\namara.k,Amara K.');
   await expect(runScript('importAccounts', ['roster.csv', '--dry-run'])).rejects.toMatchObject({

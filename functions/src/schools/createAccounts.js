@@ -62,10 +62,13 @@ async function createIfMissing(services, request, batch) {
 }
 
 /** Creates each of `accounts` in `schoolId` unless its id is in use. Resolves to a result for each. */
-export function createSchoolAccounts(services, schoolId, { batchId, accounts }) {
-  return Promise.all(
-    accounts.map(request => createIfMissing(services, request, { schoolId, batchId }))
+export async function createSchoolAccounts(services, schoolId, { batchId, accounts }) {
+  const creations = accounts.map(request =>
+    createIfMissing(services, request, { schoolId, batchId })
   );
+  // A failure must not end the call while other writes are in flight.
+  await Promise.allSettled(creations);
+  return Promise.all(creations);
 }
 
 function hasDistinctLoginIds(accounts) {
