@@ -67,6 +67,21 @@ test("the class moves to a media room that the removed account's token does not 
   expect((await room.call('mediaToken', room.lead)).mediaRoomId).not.toBe(oldToken.mediaRoomId);
 });
 
+test('revoking an account that has left the lesson replaces the media room', async () => {
+  const oldToken = await room.call('mediaToken', room.student);
+  await room.call('leaveClassroom', room.student);
+  await disable(room.student);
+  expect(await isMediaRoomDestroyed(oldToken)).toBe(true);
+});
+
+test('the sweep does not replace the media room a second time', async () => {
+  await room.call('mediaToken', room.student);
+  await disable(room.student);
+  await room.call('mediaToken', room.lead);
+  await runSweep(room.services);
+  expect((await room.readClassroom()).mediaRoomVersion).toBe(1);
+});
+
 test('revoking an account that is not in the class leaves its media alone', async () => {
   await room.publish(room.lead, 'audio');
   await disable(await room.school.addStudent());
@@ -137,6 +152,20 @@ describe('changePassword', () => {
     await changePassword();
     expect((await room.readParticipant(room.student)).authTime).toBeNull();
     await expectRefusal(room.rejoin(room.student), 'password-changed');
+  });
+
+  test("a student's change keeps the class's media room", async () => {
+    await room.call('mediaToken', room.student);
+    await changePassword();
+    await runSweep(room.services);
+    expect((await room.readClassroom()).mediaRoomVersion).toBeUndefined();
+  });
+
+  test("an admin's reset after a student's change replaces the media room", async () => {
+    const oldToken = await room.call('mediaToken', room.student);
+    await changePassword();
+    await room.callAsAdmin('resetPasswords', createReset(room.student));
+    expect(await isMediaRoomDestroyed(oldToken)).toBe(true);
   });
 
   test('throttles wrong current passwords', async () => {

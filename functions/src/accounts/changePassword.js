@@ -3,11 +3,12 @@ import { z } from 'zod';
 import { ErrorReason } from '../../shared/errorReasons.js';
 import { createTokenClaims } from '../../shared/revocation.js';
 import { commitVerification, verifyCredentials } from './credentials.js';
-import { hashPassword } from './passwords.js';
+import { hashPassword, SIGN_IN_FUNCTION_OPTIONS } from './passwords.js';
 import { getRevocationFields, runRevocation } from './revocations.js';
 import { deviceIdSchema, passwordSchema } from './schemas.js';
 
 export const changePassword = {
+  options: SIGN_IN_FUNCTION_OPTIONS,
   schema: z.object({
     currentPassword: passwordSchema,
     newPassword: passwordSchema,
@@ -25,7 +26,10 @@ export const changePassword = {
         const fields = getRevocationFields(account, ErrorReason.PASSWORD_CHANGED);
         transaction.update(credentialRef, { passwordHash, batchId: null });
         transaction.update(account.ref, fields);
-        recordRevocation(transaction, [account]);
+        // Replacing the media room interrupts the whole class, which a student must not be able to do.
+        recordRevocation(transaction, [account], {
+          shouldReplaceMediaRooms: account.role !== 'student',
+        });
         return fields;
       })
     );

@@ -36,3 +36,9 @@ export async function verifyPassword(password, passwordHash) {
 
 /** For a function that hashes many passwords a call: each concurrent call gets its own core. */
 export const HASHING_FUNCTION_OPTIONS = { concurrency: 1 };
+
+/**
+ * For a function that hashes once or twice a call. An instance has one vCPU and a hash takes 0.22 s,
+ * so the default of 80 concurrent calls would need 18 to 35 s, against the client's 20 s timeout.
+ */
+export const SIGN_IN_FUNCTION_OPTIONS = { concurrency: 8 };

@@ -1,5 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { isInCurrentLesson } from '../classrooms/access.js';
 import { runForEach } from '../concurrency.js';
 import { readDocuments } from '../documents.js';
 import { destroyCutSessions } from '../media/mediaSessions.js';
@@ -17,10 +18,11 @@ function hasRevokedAccess(participant, revokedAt) {
  * The media server cannot revoke one subscriber, so the lesson moves to a new room. The others see
  * `mediaRoomVersion` change, request new tokens and publish again.
  */
-function retireMediaRoom(firestore, refs) {
+function retireMediaRoom(firestore, refs, participants) {
   return firestore.runTransaction(async transaction => {
     const [classroom] = await readDocuments(transaction, refs.classroom);
     if (!classroom) return;
+    if (!participants.some(participant => isInCurrentLesson(participant, classroom))) return;
     const [mediaRoom, feeds] = await Promise.all([
       transaction.get(refs.mediaRooms.doc(classroom.lessonId)),
       transaction.get(refs.feeds),
@@ -42,12 +44,12 @@ export async function destroyRetiredMediaRooms({ firestore, mediaServer }) {
   });
 }
 
-async function removeFromClassroom(services, roomId, accountIds, revokedAt) {
+async function removeFromClassroom(services, roomId, participants, revocation) {
   const { firestore } = services;
+  const { revokedAt, shouldReplaceMediaRooms } = revocation;
   const refs = getClassroomRefs(firestore, roomId);
-  // First, because a second attempt finds the classroom only while a participant has access.
-  await retireMediaRoom(firestore, refs);
-  await runForEach(accountIds, accountId =>
+  if (shouldReplaceMediaRooms) await retireMediaRoom(firestore, refs, participants);
+  await runForEach(participants, ({ accountId }) =>
     firestore.runTransaction(async transaction => {
       const presence = await readPresence(transaction, refs, accountId);
       if (presence.classroom && hasRevokedAccess(presence.participant, revokedAt)) {
@@ -58,19 +60,24 @@ async function removeFromClassroom(services, roomId, accountIds, revokedAt) {
   await destroyCutSessions(services, roomId);
 }
 
-/** Ends the data, stage and media access that `accountIds` have from a sign-in before `revokedAt`. */
-export async function removeFromClassrooms(services, { accountIds, revokedAt }) {
+/**
+ * Ends the data, stage and media access that the revocation's `accountIds` have from a sign-in before
+ * its `revokedAt`. Success clears its `shouldReplaceMediaRooms`, so the sweep does not replace them again.
+ */
+export async function removeFromClassrooms(services, revocationSnapshot) {
+  const revocation = revocationSnapshot.data();
+  const { accountIds, revokedAt, shouldReplaceMediaRooms } = revocation;
   const query = services.firestore.collectionGroup('participants');
+  // A participant who has left has no authTime, but may still have a media subscription.
   const participants = (await queryByValues(query, 'accountId', accountIds))
     .map(snapshot => snapshot.data())
-    .filter(participant => hasRevokedAccess(participant, revokedAt));
-  if (participants.length === 0) return;
+    .filter(participant => shouldReplaceMediaRooms || hasRevokedAccess(participant, revokedAt));
 
   await runForEach(new Set(participants.map(({ classroomId }) => classroomId)), roomId => {
-    const removedIds = participants
-      .filter(participant => participant.classroomId === roomId)
-      .map(participant => participant.accountId);
-    return removeFromClassroom(services, roomId, removedIds, revokedAt);
+    const roomParticipants = participants.filter(({ classroomId }) => classroomId === roomId);
+    return removeFromClassroom(services, roomId, roomParticipants, revocation);
   });
-  await destroyRetiredMediaRooms(services);
+  if (!shouldReplaceMediaRooms) return;
+  await revocationSnapshot.ref.update({ shouldReplaceMediaRooms: false });
+  if (participants.length > 0) await destroyRetiredMediaRooms(services);
 }

@@ -16,19 +16,24 @@ export function getRevocationFields(account, reason) {
 
 /**
  * Resolves to the result of `commit(recordRevocation)`, whose transaction passes the accounts that
- * it revokes to `recordRevocation(transaction, accounts)`. Then removes them from their classes.
+ * it revokes to `recordRevocation(transaction, accounts, options)`. Then removes them from their
+ * classes, and replaces those classes' media rooms unless `options.shouldReplaceMediaRooms` is false.
  */
 export async function runRevocation(services, commit) {
   const revocationRef = getRevocations(services.firestore).doc();
-  const result = await commit((transaction, accounts) => {
+  const result = await commit((transaction, accounts, { shouldReplaceMediaRooms = true } = {}) => {
     if (accounts.length === 0) return;
     const accountIds = accounts.map(account => account.id);
-    transaction.set(revocationRef, { accountIds, revokedAt: Timestamp.now() });
+    transaction.set(revocationRef, {
+      accountIds,
+      revokedAt: Timestamp.now(),
+      shouldReplaceMediaRooms,
+    });
   });
 
   await runBestEffort(`apply revocation ${revocationRef.id}`, async () => {
     const snapshot = await revocationRef.get();
-    if (snapshot.exists) await removeFromClassrooms(services, snapshot.data());
+    if (snapshot.exists) await removeFromClassrooms(services, snapshot);
   });
   return result;
 }
@@ -38,7 +43,7 @@ export async function sweepRevocations(services) {
   const revocations = await getRevocations(services.firestore).get();
   await runForEach(revocations.docs, async snapshot => {
     const isExpired = snapshot.get('revokedAt').toMillis() + REVOCATION_LIFETIME_MS <= Date.now();
-    await removeFromClassrooms(services, snapshot.data());
+    await removeFromClassrooms(services, snapshot);
     if (isExpired) await snapshot.ref.delete();
   });
 }

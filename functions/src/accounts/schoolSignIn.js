@@ -5,6 +5,7 @@ import { ErrorReason } from '../../shared/errorReasons.js';
 import { createTokenClaims } from '../../shared/revocation.js';
 import { Refusal } from '../calls/refusals.js';
 import { commitVerification, verifyCredentials } from './credentials.js';
+import { SIGN_IN_FUNCTION_OPTIONS } from './passwords.js';
 import { deviceIdSchema, loginIdSchema, passwordSchema } from './schemas.js';
 
 function recordSignIn(transaction, account) {
@@ -19,6 +20,7 @@ function recordSignIn(transaction, account) {
 
 export const schoolSignIn = {
   isPublic: true,
+  options: SIGN_IN_FUNCTION_OPTIONS,
   schema: z.object({ loginId: loginIdSchema, password: passwordSchema, deviceId: deviceIdSchema }),
 
   async handle({ firestore, auth }, input) {
