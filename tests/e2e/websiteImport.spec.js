@@ -109,7 +109,44 @@ test('printing gives a slip for each new password and nothing else', async ({
   await startImport(page, school);
 
   await getButton(page, 'Print slips').click();
+  await getButton(page, 'Yes, they printed').click();
   await page.emulateMedia({ media: 'print' });
 
   await expect(page.getByRole('heading')).toHaveText(['Zoë Müller', '李伟']);
+});
+
+test('slips that did not print leave the passwords unsaved', async ({
+  importPage: page,
+  school,
+}) => {
+  await startImport(page, school);
+  await getButton(page, 'Print slips').click();
+  await getButton(page, 'Not yet').click();
+
+  await getButton(page, 'Done').click();
+
+  await expect(getTopDialog(page)).toContainText('printed or copied 2 passwords');
+});
+
+test('slips that printed count as saved', async ({ importPage: page, school }) => {
+  await startImport(page, school);
+  await getButton(page, 'Print slips').click();
+  await getButton(page, 'Yes, they printed').click();
+
+  await getButton(page, 'Done').click();
+
+  await expect(page).toHaveURL(/\/accounts$/);
+});
+
+test('the idle sign-out is announced, and then counts the unsaved passwords', async ({
+  importPage: page,
+  school,
+}) => {
+  await startImport(page, school);
+  await expect(page.getByText('After 30 minutes without activity')).toBeVisible();
+
+  await page.clock.setSystemTime(Date.now() + 31 * 60_000);
+  await page.mouse.click(1, 1);
+
+  await expect(page.getByText('2 new passwords hadn’t been saved')).toBeVisible();
 });

@@ -105,6 +105,8 @@ test('account import', async ({ school, openWebsite, capturePage }) => {
   await capture('import-done', 'Save 6 new passwords');
 
   await getButton(page, 'Print slips').click();
+  await capture('slips-question', 'Did the slips print?');
+  await getButton(page, 'Yes, they printed').click();
   await page.emulateMedia({ media: 'print' });
   await capture('slips', 'Keep this slip private');
 });

@@ -1,5 +1,6 @@
-export const IDLE_TIMEOUT_MS = 30 * 60_000;
+export const IDLE_TIMEOUT_MINUTES = 30;
 
+const IDLE_TIMEOUT_MS = IDLE_TIMEOUT_MINUTES * 60_000;
 const CHECK_INTERVAL_MS = 10_000;
 const LAST_ACTIVE_KEY = 'chalkbell/lastActiveAtMs';
 const REPORTED_ACTIVITY_EVENT = 'chalkbell:activity';

@@ -2,9 +2,9 @@ import { createAccountSession } from '@chalkbell/client/account/accountSession';
 import { createStore } from 'zustand/vanilla';
 
 import { getErrorMessage } from '../appModules.js';
-import { IDLE_TIMEOUT_MS, startIdleTimer } from './idleTimer.js';
+import { IDLE_TIMEOUT_MINUTES, startIdleTimer } from './idleTimer.js';
 
-const IDLE_MESSAGE = `You were signed out after ${IDLE_TIMEOUT_MS / 60_000} minutes without activity.`;
+const IDLE_MESSAGE = `You were signed out after ${IDLE_TIMEOUT_MINUTES} minutes without activity.`;
 
 // Everything about the account ends with the tab. The device id names no one, and has to last.
 const selectStorage = key => (key.endsWith('/deviceId') ? localStorage : sessionStorage);
@@ -28,6 +28,7 @@ export function startWebSession(backend) {
   });
   const statusStore = createStore(() => ({ lastSignOut: null, tokenVersion: 0 }));
   let isChangingPassword = false;
+  let idleNotice = null;
 
   async function signIn(credentials) {
     await session.signIn(credentials);
@@ -58,8 +59,14 @@ export function startWebSession(backend) {
     }
   }
 
+  /** `notice` tells the user what an idle sign-out has discarded. Null removes it. */
+  function setIdleNotice(notice) {
+    idleNotice = notice;
+  }
+
   function signOutIdleAccount() {
-    if (session.getAccount()) signOut({ isRequested: false, message: IDLE_MESSAGE });
+    const message = idleNotice ? `${IDLE_MESSAGE} ${idleNotice}` : IDLE_MESSAGE;
+    if (session.getAccount()) signOut({ isRequested: false, message });
   }
 
   const unsubscribe = session.store.subscribe(({ isRestored }) => {
@@ -76,5 +83,6 @@ export function startWebSession(backend) {
     signOut,
     changePassword,
     refreshAccount,
+    setIdleNotice,
   };
 }

@@ -8,8 +8,16 @@ import { Download, KeyRound, Printer } from 'lucide-react';
 import { useState } from 'react';
 import { flushSync } from 'react-dom';
 
-import { Button, Card, CopyButton, IconTile, SearchField } from '../../../components/index.js';
+import {
+  Button,
+  Card,
+  ConfirmDialog,
+  CopyButton,
+  IconTile,
+  SearchField,
+} from '../../../components/index.js';
 import { useAccount } from '../../../session/AccountContext.jsx';
+import { IDLE_TIMEOUT_MINUTES } from '../../../session/idleTimer.js';
 import { matchesSearch } from '../../../utils/matchesSearch.js';
 import { CLASS_COLUMN, createNameColumn } from '../accountColumns.jsx';
 import { downloadCsv } from '../downloadCsv.js';
@@ -42,6 +50,7 @@ export default function NewPasswords({ accounts, onSaved, children }) {
   const { schoolName } = useAccount();
   const [searchText, setSearchText] = useState('');
   const [hasSlips, setHasSlips] = useState(false);
+  const [isConfirmingPrint, setIsConfirmingPrint] = useState(false);
   const matches = accounts.filter(({ displayName, loginId, groups }) =>
     matchesSearch([displayName, loginId, ...groups], searchText)
   );
@@ -56,7 +65,8 @@ export default function NewPasswords({ accounts, onSaved, children }) {
   function printSlips() {
     flushSync(() => setHasSlips(true));
     window.print();
-    onSaved(accounts);
+    // A browser does not report whether its print dialog was cancelled.
+    setIsConfirmingPrint(true);
   }
 
   const copyColumn = {
@@ -82,7 +92,8 @@ export default function NewPasswords({ accounts, onSaved, children }) {
         <div className="grow basis-56">
           <h2 className="text-heading">Save {formatCount(accounts.length, 'new password')}</h2>
           <p className="text-text-secondary">
-            Passwords are shown only now. Later, you can only reset them.
+            Passwords are shown only now. Later, you can only reset them. After{' '}
+            {IDLE_TIMEOUT_MINUTES} minutes without activity, you’re signed out and they’re gone.
           </p>
         </div>
         <div className="flex flex-wrap gap-3 *:grow max-medium:w-full">
@@ -118,6 +129,18 @@ export default function NewPasswords({ accounts, onSaved, children }) {
         <p role="status" className="text-center text-text-secondary">
           No name, account ID or class matches.
         </p>
+      )}
+      {isConfirmingPrint && (
+        <ConfirmDialog
+          icon={Printer}
+          title="Did the slips print?"
+          message="Check that you have every page. Until then, the passwords don’t count as saved."
+          cancelLabel="Not yet"
+          confirmLabel="Yes, they printed"
+          isDestructive={false}
+          onConfirm={() => onSaved(accounts)}
+          onClose={() => setIsConfirmingPrint(false)}
+        />
       )}
       {hasSlips && <PasswordSlips accounts={accounts} schoolName={schoolName} />}
     </>

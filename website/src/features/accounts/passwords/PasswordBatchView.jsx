@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useBlocker } from 'react-router';
 
 import { Button, PageHeader } from '../../../components/index.js';
+import { useServices } from '../../../session/ServicesContext.js';
 import { formatCount } from '../formatCount.js';
 import BatchProgress from './BatchProgress.jsx';
 import LeaveDialog from './LeaveDialog.jsx';
@@ -16,6 +17,17 @@ function useUnloadWarning(isEnabled) {
     window.addEventListener('beforeunload', warnOfUnload);
     return () => window.removeEventListener('beforeunload', warnOfUnload);
   }, [isEnabled]);
+}
+
+function useIdleNotice(unsavedCount) {
+  const { session } = useServices();
+  useEffect(() => {
+    if (unsavedCount === 0) return undefined;
+    session.setIdleNotice(
+      `${formatCount(unsavedCount, 'new password')} hadn’t been saved. Sign in and open Accounts to make new ones.`
+    );
+    return () => session.setIdleNotice(null);
+  }, [session, unsavedCount]);
 }
 
 function getLeaveWarning({ isRunning, unsavedCount }) {
@@ -38,6 +50,7 @@ export default function PasswordBatchView({ batch, title, progressLabel, renderS
   );
   const containerRef = useRef(null);
   useUnloadWarning(leaveWarning !== null);
+  useIdleNotice(run.unsavedCount);
 
   // The button that had the focus is gone when the view opens, and again when the batch completes.
   useEffect(() => {
