@@ -34,6 +34,15 @@ async function copyProtectedFile(directory, extension) {
   return filePath;
 }
 
+const PDF_WITH_CORRUPT_PAGE = `%PDF-1.4
+1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
+2 0 obj <</Type/Pages/Kids[3 0 R]/Count 1>> endobj
+3 0 obj <</Type/Page/Parent 2 0 R/MediaBox[0 0 200 100]/Contents 4 0 R>> endobj
+4 0 obj <</Length 14/Filter/FlateDecode>> stream
+not compressed
+endstream endobj
+trailer <</Root 1 0 R>>`;
+
 const CASES_BY_REASON = {
   empty: {
     'an empty PDF': directory => writeFixture(directory, 'a.pdf', ''),
@@ -63,6 +72,10 @@ const CASES_BY_REASON = {
     'text named as a document': directory => writeFixture(directory, 'a.doc', 'Homework'),
     'text named as audio': directory => writeFixture(directory, 'a.mp3', 'Homework'),
     'a PDF with only a header': directory => writeFixture(directory, 'a.pdf', '%PDF-1.7\n'),
+    'a PDF whose page cannot be decompressed': directory =>
+      writeFixture(directory, 'a.pdf', PDF_WITH_CORRUPT_PAGE),
+    'half of an MP3': async directory =>
+      truncateToHalf(await createWithFfmpeg(directory, 'a.mp3', ['sine=d=6'])),
     'half of a deck': async directory => truncateToHalf(await createDeck(directory, 'odp')),
     'half of a picture': async directory =>
       truncateToHalf(await createWithFfmpeg(directory, 'a.png', ['testsrc=d=0.04'])),

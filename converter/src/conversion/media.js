@@ -36,8 +36,8 @@ const TONE_MAP_FILTER =
 
 async function probeMedia(sandbox, filePath) {
   const entries =
-    'format=format_name,duration:stream=index,codec_type,width,height,color_transfer:stream_disposition=attached_pic';
-  const args = ['-v', 'error', ...INPUT_RESTRICTIONS, '-show_entries', entries, '-of', 'json'];
+    'format=duration:stream=index,codec_type,width,height,color_transfer:stream_disposition=attached_pic';
+  const args = ['-v', 'warning', ...INPUT_RESTRICTIONS, '-show_entries', entries, '-of', 'json'];
   const result = await sandbox.run('ffprobe', [...args, filePath], { timeoutMs: PROBE_TIMEOUT_MS });
   if (result.stderr.includes('not on whitelist')) {
     throw new ConversionError(FailureReason.UNSUPPORTED_TYPE, result.stderr);
@@ -53,8 +53,7 @@ async function probeMedia(sandbox, filePath) {
     audio: findStream('audio'),
     // A browser's recording states no duration.
     durationSec: Number(format.duration) || null,
-    // For the other formats, the duration can be an estimate from the bit rate.
-    isDurationExact: /^(mov|matroska)/.test(format.format_name),
+    isDurationExact: !result.stderr.includes('Estimating duration from bitrate'),
   };
 }
 

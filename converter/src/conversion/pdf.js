@@ -16,8 +16,11 @@ const MAX_PROCESS_COUNT = 8;
 const RANGES_PER_PROCESS = 2;
 const MIN_RANGE_PAGE_COUNT = 3;
 
+// pdftoppm exits with 0 and leaves the content out. Healthy files cause other syntax messages too.
+const UNREADABLE_STREAM_PATTERN = /(Bad [\w ]+|Unknown compression method) in flate stream/;
+
 export const RENDER_ARGUMENTS = [
-  ...['-q', '-cropbox', '-scale-to', String(PAGE_DIMENSION_PX)],
+  ...['-cropbox', '-scale-to', String(PAGE_DIMENSION_PX)],
   ...['-jpeg', '-jpegopt', 'quality=65,optimize=y'],
 ];
 
@@ -65,7 +68,10 @@ export async function renderPdf(context) {
     const rangeArguments = ['-f', String(firstPage), '-l', String(lastPage)];
     const args = [...RENDER_ARGUMENTS, ...rangeArguments, SANDBOX_INPUT_PATH, 'page'];
     const timeoutMs = Math.max(1, deadlineMs - Date.now());
-    requireSuccess(await sandbox.run('pdftoppm', args, { timeoutMs }));
+    const result = await sandbox.run('pdftoppm', args, { timeoutMs });
+    requireSuccess(result);
+    const [streamError] = result.stderr.match(UNREADABLE_STREAM_PATTERN) ?? [];
+    if (streamError) throw new ConversionError(FailureReason.DAMAGED, streamError);
   }
   const concurrency = Math.min(MAX_PROCESS_COUNT, availableParallelism());
   const ranges = splitIntoRanges(pageCount, concurrency * RANGES_PER_PROCESS);
