@@ -56,6 +56,15 @@ describe('copyCourseware', () => {
     expect(await room.readRecords(targetRoomId)).toEqual([]);
   });
 
+  test('makes no record when the source classroom is being deleted during the copy', async () => {
+    const { id } = await room.addSample('audio');
+    jest
+      .spyOn(room.services.fileStore, 'copy')
+      .mockImplementation(() => room.refs.classroom.update({ isDeleted: true }));
+    await expectRefusal(copyToTarget(id), 'classroom-not-found');
+    expect(await room.readRecords(targetRoomId)).toEqual([]);
+  });
+
   test("refuses another teacher's classroom as the target", async () => {
     const { id } = await room.addSample('audio');
     const owner = await room.school.addTeacher();

@@ -7,6 +7,7 @@ import { Refusal } from '../calls/refusals.js';
 import { roomIdSchema } from '../calls/schemas.js';
 import { readDocuments } from '../documents.js';
 import { copyPrefix } from '../files/prefixes.js';
+import { getClassroomRefs } from '../references.js';
 import { scheduleCleanup } from './fileCleanup.js';
 import {
   createRecord,
@@ -37,8 +38,21 @@ async function copyRecord({ firestore, fileStore }, { source, target, record, fi
   const targetRef = getCoursewareRef(firestore, target);
   return firestore.runTransaction(async transaction => {
     const sourceRef = getCoursewareRef(firestore, source);
-    const [sourceRecord, targetRecord] = await readDocuments(transaction, sourceRef, targetRef);
-    // A deletion removes the record first, so while it exists, the listing above was complete.
+    const sourceClassroomRef = getClassroomRefs(firestore, source.roomId).classroom;
+    const [sourceClassroom, sourceRecord, targetRecord] = await readDocuments(
+      transaction,
+      sourceClassroomRef,
+      sourceRef,
+      targetRef
+    );
+    // Deleting a classroom removes its records and its files concurrently.
+    if (!sourceClassroom || sourceClassroom.isDeleted) {
+      throw new Refusal(
+        ErrorReason.CLASSROOM_NOT_FOUND,
+        'The source classroom was deleted during the copy.'
+      );
+    }
+    // Deleting one file removes its record first, so while it exists, the listing above was complete.
     if (!sourceRecord) return false;
     if (!isUsable(targetRecord)) {
       const copiedFields = { name, kind, status, pageCount, width, height, durationSec, ...fields };
