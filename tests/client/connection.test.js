@@ -68,6 +68,17 @@ test('a waiting student receives the lead once the lesson starts', async () => {
   await student.waitForState(state => state.remoteVideos[teacher.id]);
 });
 
+test.each([10, -10])(
+  'the server time is measured again after the clock moves %i minutes',
+  async minuteCount => {
+    const { lead } = await startLesson();
+    const getTrueTimeMs = Date.now;
+    jest.spyOn(Date, 'now').mockImplementation(() => getTrueTimeMs() + minuteCount * 60_000);
+    await lead.waitForState(state => Math.abs(state.clockOffsetMs) > 60_000);
+    expect(Math.round(lead.getState().clockOffsetMs / 60_000)).toBe(-minuteCount);
+  }
+);
+
 test('a lost media link is restored with the mute kept', async () => {
   const { lead } = await startLesson();
   const { feedId } = await lead.waitForState(state => state.feeds[0]);

@@ -8,8 +8,11 @@ import { getOwnReference } from '../documents.js';
 // Silent packet loss raises no listener error. With the 5 s interval, it is noticed within 10 s.
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 4_500;
 
-/** Writes the heartbeat every HEARTBEAT_INTERVAL_MS, and calls `onLoss(error)` when one fails. */
-export function createHeartbeat(context, { onLoss }) {
+/**
+ * Every HEARTBEAT_INTERVAL_MS, calls `onInterval()` and writes the heartbeat. Calls `onLoss(error)`
+ * when a write fails.
+ */
+export function createHeartbeat(context, { onInterval, onLoss }) {
   let intervalTimer = null;
   let pendingWrite = null;
 
@@ -35,6 +38,7 @@ export function createHeartbeat(context, { onLoss }) {
   function start() {
     stop();
     const timer = setInterval(() => {
+      onInterval();
       send().catch(error => {
         if (intervalTimer === timer) onLoss(error);
       });

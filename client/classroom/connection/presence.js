@@ -11,6 +11,13 @@ import { createHeartbeat } from './heartbeat.js';
 // Long enough for a new handshake and one write on a slow link.
 const RESTORE_TIMEOUT_MS = 10_000;
 
+const MAX_CLOCK_JUMP_MS = 1_000;
+
+/** Constant unless the device's clock is set, or the device sleeps. */
+function getClockOriginMs() {
+  return Date.now() - performance.now();
+}
+
 // A rejoin that is refused for one of these reasons can never succeed.
 const FINAL_REASONS = [
   ...REVOCATION_REASONS,
@@ -27,13 +34,15 @@ const FINAL_REASONS = [
  */
 export function createPresence(context, { onLoss, onRejoin, onDismissal }) {
   const { backend, roomId, sessionId, store } = context;
-  const heartbeat = createHeartbeat(context, { onLoss });
+  const heartbeat = createHeartbeat(context, { onLoss, onInterval: checkClock });
+  let clockOriginMs = null;
   let joinRequest = null;
 
   async function requestJoin(input, options) {
     const response = await joinClassroom(backend, { roomId, sessionId, ...input }, options);
     // Only the response's transit time skews this offset; a cold start before it does not.
     const clockOffsetMs = response.serverTimeMs - Date.now();
+    clockOriginMs = getClockOriginMs();
     store.setState({ lessonId: response.lessonId, clockOffsetMs });
     return response;
   }
@@ -51,6 +60,12 @@ export function createPresence(context, { onLoss, onRejoin, onDismissal }) {
       if (FINAL_REASONS.includes(error.reason)) onDismissal(error.reason);
       throw error;
     }
+  }
+
+  /** A rejoin measures the offset to the server's clock again. */
+  function checkClock() {
+    if (Math.abs(getClockOriginMs() - clockOriginMs) <= MAX_CLOCK_JUMP_MS) return;
+    rejoin().catch(error => logError('Measuring the clock offset failed', error));
   }
 
   /** After a short outage the heartbeat is still accepted, and no function needs to be called. */

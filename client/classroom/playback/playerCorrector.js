@@ -9,6 +9,8 @@ const RATE_RESET_DRIFT_SEC = 0.04;
 const RATE_STEP = 0.1;
 // On a slow network every seek ends up behind again. This lets the device play in between.
 const MIN_SEEK_INTERVAL_MS = 3_000;
+// Bounds how far a seek aims ahead after one that stalled.
+const MAX_SEEK_LATENCY_SEC = 5;
 // A player that is ahead has ended this early, and play() would start it from the beginning.
 const END_MARGIN_SEC = 0.5;
 
@@ -28,6 +30,9 @@ export function createPlayerCorrector(player) {
   let playbackRate = 1;
   let lastCommandId = null;
   let nextSeekAtMs = 0;
+  // The seek that the player has not finished: `{startedAtMs, hasBuffered}`.
+  let pendingSeek = null;
+  let seekLatencySec = 0;
 
   // `player.playing` is false while it buffers, although it would resume by itself.
   function pausePlayer() {
@@ -47,9 +52,18 @@ export function createPlayerCorrector(player) {
     playbackRate = nextRate;
   }
 
+  function finishSeek() {
+    const latencySec = pendingSeek.hasBuffered ? (Date.now() - pendingSeek.startedAtMs) / 1000 : 0;
+    seekLatencySec = Math.min(latencySec, MAX_SEEK_LATENCY_SEC);
+    nextSeekAtMs += latencySec * 1000;
+    pendingSeek = null;
+  }
+
   return function correctPlayer({ positionSec, isPlaying, commandId }) {
     if (!isPlaying) pausePlayer();
+    if (player.status === 'loading' && pendingSeek) pendingSeek.hasBuffered = true;
     if (player.status === 'loading' || player.status === 'error') return;
+    if (pendingSeek) finishSeek();
 
     const durationSec = player.duration || Infinity;
     if (isPlaying && positionSec > durationSec - END_MARGIN_SEC && !player.playing) return;
@@ -64,7 +78,10 @@ export function createPlayerCorrector(player) {
     const shouldSeek = isTooFar && (isNewCommand || Date.now() >= nextSeekAtMs);
 
     if (shouldSeek) {
-      player.currentTime = targetSec;
+      // The class moves on while this device buffers, so a correction aims ahead by that long.
+      const isCorrection = isPlaying && !isNewCommand;
+      player.currentTime = Math.min(targetSec + (isCorrection ? seekLatencySec : 0), durationSec);
+      pendingSeek = { startedAtMs: Date.now(), hasBuffered: false };
       nextSeekAtMs = Date.now() + MIN_SEEK_INTERVAL_MS;
     }
     if (isPlaying) correctRate(shouldSeek ? 0 : driftSec);

@@ -66,6 +66,26 @@ test('a player that falls behind again is not sought twice within 3 s', () => {
   expect(player.currentTime).toBe(10);
 });
 
+test.each([1.5, 3.25])('a player that takes %f s to seek catches up with one more', latencySec => {
+  let seekCount = 0;
+  let remainingLatencySec = 0;
+  let positionSec = 10;
+  for (; positionSec < 40; positionSec += TICK_SEC) {
+    const { currentTime } = player;
+    play(positionSec);
+    if (player.currentTime !== currentTime) {
+      seekCount += 1;
+      remainingLatencySec = latencySec;
+    }
+    if (remainingLatencySec > 0) remainingLatencySec -= TICK_SEC;
+    else player.currentTime += TICK_SEC * player.playbackRate;
+    player.status = remainingLatencySec > 0 ? 'loading' : 'readyToPlay';
+    jest.advanceTimersByTime(TICK_SEC * 1000);
+  }
+  expect(seekCount).toBe(2);
+  expect(player.currentTime).toBeCloseTo(positionSec, 1);
+});
+
 test('a new command seeks at once, even right after a seek', () => {
   play(10);
   play(30, 2);
