@@ -10,7 +10,7 @@ import { useClassroom, useSession } from '../classroom/ClassroomContext';
 import { useCurrentTime } from '../classroom/useCurrentTime';
 
 const STUDENT_MESSAGE = 'Your connection dropped. We’re getting you back into class.';
-const LEAD_MESSAGE = `${STUDENT_MESSAGE} The class may still see and hear you.`;
+const LEAD_MESSAGE = 'Your connection dropped. Students may still see and hear you.';
 
 export default function ReconnectOverlay() {
   const connectionState = useClassroom(state => state.connectionState);
@@ -45,6 +45,7 @@ function Explanation({ title, message }) {
 }
 
 function ReconnectProgress({ title }) {
+  const session = useSession();
   const deadlineMs = useClassroom(state => state.reconnectDeadlineMs);
   const isLead = useClassroom(selectIsLead);
   const currentTimeMs = useCurrentTime(250);
@@ -62,6 +63,9 @@ function ReconnectProgress({ title }) {
         label={`Trying for ${remainingSec} more ${remainingSec === 1 ? 'second' : 'seconds'}`}
         style={styles.countdown}
       />
+      {isLead && (
+        <Button variant="text" label="Stop and leave" icon="log-out" onPress={session.leave} />
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { RECONNECT_TIMEOUT_MS } from '@chalkbell/functions/shared/limits';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createFakeLiveMedia } from '../../../dev/liveMedia/createFakeLiveMedia.js';
@@ -111,6 +111,17 @@ describe('reconnecting', () => {
     expect(queryHeading('Reconnecting…')).toBeOnTheScreen();
     await setDevice({ isOnline: true });
     expect(await findButton('Raise hand', { disabled: false })).toBeOnTheScreen();
+  });
+
+  test('the lead, who may still be sending, can leave from the overlay', async () => {
+    await enterAsLead();
+    // Fake timers hold back the attempt that would close the overlay.
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    await setDevice({ isOnline: false });
+    const leaveButton = screen.getByRole('button', { name: 'Stop and leave' });
+    jest.useRealTimers();
+    await fireEventAsync.press(leaveButton);
+    expect(await findScanScreen()).toBeOnTheScreen();
   });
 
   /** Resolves to `server`, whose `isDown` decides whether the media link is refused. */
