@@ -10,7 +10,7 @@ const SECONDARY_BUTTON = { variant: 'secondary', size: 'small' };
 
 function EndedCard({ roomCode }) {
   return (
-    <Card className="flex flex-col items-center justify-center gap-2 px-6 py-12 text-center">
+    <Card className="flex flex-col items-center justify-center gap-2 self-start px-6 py-12 text-center">
       <IconTile icon={CircleStop} tone="neutral" isLarge />
       <h2 className="mt-2 text-heading">This code no longer works</h2>
       <p className="text-title text-text-secondary line-through">{roomCode}</p>
