@@ -8,9 +8,9 @@ export function createFeedRegistry({ publishFeed, unpublishFeed }) {
   // publishFeed replaces the previous feed, so a slow call must not commit after a newer one.
   const serialize = pLimit(1);
   const uncutFeedIds = new Set();
+  let lastCut = null;
 
-  /** Never rejects: a failed cut is kept for `retryFailedCuts`. */
-  async function cutFeed(feedId) {
+  async function requestCut(feedId) {
     uncutFeedIds.delete(feedId);
     try {
       await unpublishFeed(feedId);
@@ -20,9 +20,19 @@ export function createFeedRegistry({ publishFeed, unpublishFeed }) {
     }
   }
 
+  /** Never rejects: a failed cut is kept for `retryFailedCuts`. */
+  function cutFeed(feedId) {
+    lastCut = requestCut(feedId);
+    return lastCut;
+  }
+
   /** Resolves to `{feedId, answerSdp}`, or to null when `isCancelled()` before the request is sent. */
   function createFeed(offerSdp, isCancelled) {
-    return serialize(() => (isCancelled() ? null : publishFeed(offerSdp)));
+    return serialize(async () => {
+      // Both calls lock the feed's document, and overlapping transactions delay each other.
+      await lastCut;
+      return isCancelled() ? null : publishFeed(offerSdp);
+    });
   }
 
   function retryFailedCuts() {
