@@ -1,4 +1,5 @@
 import { CameraView } from 'expo-camera';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -6,18 +7,23 @@ import { colors } from '../../src/theme/index.js';
 
 /** expo-camera has no filter, so a warm tint stands in for it. */
 export default function FakeCapturePreview({ capture, style }) {
-  const { settings, hasCameraFailed } = useStore(capture.store);
+  const { settings, failedPart } = useStore(capture.store);
   const { video, facing, isFlashOn, isBeautyOn } = settings;
-  if (!video || hasCameraFailed) return null;
 
+  // For the console and the screenshots, which have no other way to cause a failure.
+  useEffect(() => {
+    globalThis.reportCaptureFailure = capture.reportFailure;
+  }, [capture]);
+
+  if (!video || failedPart === 'camera') return null;
   return (
-    <View style={style}>
+    <View testID="broadcast-preview" style={style}>
       <CameraView
         key={facing}
         testID="broadcast-camera"
         facing={facing}
         enableTorch={isFlashOn}
-        onMountError={capture.reportCameraFailure}
+        onMountError={() => capture.reportFailure('camera')}
         style={StyleSheet.absoluteFill}
       />
       {isBeautyOn && <View style={[StyleSheet.absoluteFill, styles.tint]} />}

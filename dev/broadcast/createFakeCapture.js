@@ -4,26 +4,32 @@ import { createStore } from 'zustand/vanilla';
 
 import { createFakeLiveMedia } from '../liveMedia/createFakeLiveMedia.js';
 
-function getStatus({ settings: { audio, video, facing }, hasCameraFailed }) {
-  const openState = hasCameraFailed ? 'failed' : 'on';
-  const camera = video ? openState : 'off';
+function getStatus({ settings: { audio, video, facing }, failedPart }) {
+  if (failedPart === 'page') return { ...IDLE_CAPTURE_STATUS, hasPageFailed: true };
+
+  const getOpenState = part => (failedPart === part ? 'failed' : 'on');
+  const camera = video ? getOpenState('camera') : 'off';
+  const microphone = audio ? getOpenState('microphone') : 'off';
   // expo-camera cannot tell whether a camera has a torch, so every rear camera is taken to have one.
   const hasTorch = camera === 'on' && facing === 'back';
-  return { ...IDLE_CAPTURE_STATUS, camera, microphone: audio ? 'on' : 'off', facing, hasTorch };
+  return { ...IDLE_CAPTURE_STATUS, camera, microphone, facing, hasTorch };
 }
 
-/** A capture that sends nothing. FakeCapturePreview shows the settings in its `store`. */
+/**
+ * A capture that sends nothing. FakeCapturePreview shows the settings in its `store`.
+ * `reportFailure(part)` takes `camera`, `microphone` or `page`.
+ */
 export function createFakeCapture() {
   const emitter = createNanoEvents();
-  const store = createStore(() => ({ settings: {}, hasCameraFailed: false }));
+  const store = createStore(() => ({ settings: {}, failedPart: null }));
   store.subscribe(state => emitter.emit('status', getStatus(state)));
 
   return {
     configure: settings => store.setState({ settings }),
-    restart: () => store.setState({ hasCameraFailed: false }),
+    restart: () => store.setState({ failedPart: null }),
     createLiveMedia: createFakeLiveMedia,
     onStatusChange: listener => emitter.on('status', listener),
     store,
-    reportCameraFailure: () => store.setState({ hasCameraFailed: true }),
+    reportFailure: failedPart => store.setState({ failedPart }),
   };
 }

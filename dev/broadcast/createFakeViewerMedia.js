@@ -1,3 +1,5 @@
+import { createNanoEvents } from 'nanoevents';
+
 import pictureUrl from '../../website/src/features/classrooms/classIllustration.svg';
 import { createFakeLiveMedia } from '../liveMedia/createFakeLiveMedia.js';
 
@@ -29,15 +31,21 @@ function startTone() {
 /** The fake LiveMedia with MediaStreams as its sources, which the website's player needs. */
 export function createFakeViewerMedia(feedActions) {
   const liveMedia = createFakeLiveMedia(feedActions);
+  const emitter = createNanoEvents();
   const generators = {};
 
-  function onRemoteTrack(listener) {
-    return liveMedia.onRemoteTrack(({ kind, source, ...track }) => {
-      generators[kind]?.stop();
-      generators[kind] = source && (kind === 'video' ? startPicture() : startTone());
-      listener({ ...track, kind, source: generators[kind]?.stream ?? null });
-    });
+  function setTrack({ kind, source, ...track }) {
+    generators[kind]?.stop();
+    generators[kind] = source && (kind === 'video' ? startPicture() : startTone());
+    emitter.emit('remoteTrack', { ...track, kind, source: generators[kind]?.stream ?? null });
   }
 
-  return { ...liveMedia, onRemoteTrack };
+  // For the console and the screenshots. Janus's client drops the video on such a link.
+  globalThis.simulateWeakLink = () => {
+    liveMedia.setQuality('weak');
+    setTrack({ kind: 'video', source: null });
+  };
+
+  liveMedia.onRemoteTrack(setTrack);
+  return { ...liveMedia, onRemoteTrack: listener => emitter.on('remoteTrack', listener) };
 }

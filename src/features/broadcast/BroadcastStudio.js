@@ -35,7 +35,7 @@ export default function BroadcastStudio({ summary, capture, leadName, onGoLive }
   }
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.screen}>
       <BroadcastPreview capture={capture} style={StyleSheet.absoluteFill} />
       <ScreenContent style={!hasPicture && styles.cover}>
         <SafeAreaView style={styles.fill}>
@@ -85,8 +85,9 @@ export default function BroadcastStudio({ summary, capture, leadName, onGoLive }
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.stageRaised },
   fill: { flex: 1 },
-  // Hides a WebView's own error page, and sets the dark panel and pills off.
+  // Hides a WebView's own error page.
   cover: { backgroundColor: colors.stageRaised },
   layout: { flex: 1, gap: spacing.xs, padding: spacing.classroomPhoneInset },
   hints: { width: '100%', maxWidth: sizes.joinColumn, alignSelf: 'center' },

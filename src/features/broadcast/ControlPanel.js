@@ -36,7 +36,7 @@ export default function ControlPanel({ onEnd, children }) {
           )}
         </View>
       )}
-      {children && <View style={isRow && styles.rowItem}>{children}</View>}
+      {children && <View style={isRow && styles.rowActions}>{children}</View>}
     </View>
   );
 }
@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingTop: spacing.sm,
   },
-  rowItem: { flex: 1 },
+  rowItem: { flex: 2 },
+  rowActions: { flex: 3 },
   buttons: { flexDirection: 'row' },
 });
