@@ -204,7 +204,6 @@ test('with 300 students, only the photos near the screen are mounted and downloa
 }) => {
   const firstDevice = await joinInNode(teacher);
   await firstDevice.setInspectionOn(true);
-  await firstDevice.leave();
   await storePhotographedStudents(classroom, 300);
   const { page } = await joinInBrowser(teacher);
   const downloadUrls = [];
