@@ -100,6 +100,7 @@ test("a deleted teacher's classroom is in the admin's list", async ({
   await expect(page.getByText('1 classroom has a new teacher')).toBeVisible();
 
   await page.getByRole('link', { name: 'Classrooms' }).click();
+  await expect(page.getByRole('heading', { name: 'Classrooms', level: 1 })).toBeVisible();
   await expect(page.locator('tbody tr')).toContainText(classroom.title);
 });
 
