@@ -128,7 +128,7 @@ describe('offers', () => {
 
   test('video on a voice grant is refused', async () => {
     await room.setStage(lead, student, 'voice');
-    await expectRefusal(room.publish(student, 'audio', 'video'), 'invalid-offer');
+    await expectRefusal(room.publish(student, 'audio', 'video'), 'not-on-stage');
   });
 
   test.each([
@@ -176,7 +176,7 @@ describe('media sessions', () => {
 
   test.each([
     ['the grant is removed', () => room.setStage(lead, student, 'none'), 'not-on-stage'],
-    ['the grant is reduced', () => room.setStage(lead, student, 'voice'), 'invalid-offer'],
+    ['the grant is reduced', () => room.setStage(lead, student, 'voice'), 'not-on-stage'],
     ['another device joins', () => room.join(student, 'student'), 'session-replaced'],
     ['the lesson finishes', () => room.finishLesson(lead), 'not-connected'],
   ])('no session remains when %s during the negotiation', async (_description, action, reason) => {

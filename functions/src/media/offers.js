@@ -30,8 +30,10 @@ export function requireGrant(participant, kinds) {
   const allowedKinds = KINDS_BY_GRANT[grant];
   if (!allowedKinds) throw new Refusal(ErrorReason.NOT_ON_STAGE, 'The caller has no stage grant.');
   if (!kinds.every(kind => allowedKinds.includes(kind))) {
+    // The grant can drop from video to voice while a valid offer is on its way.
+    const isValidOffer = kinds.every(kind => KINDS_BY_GRANT.lead.includes(kind));
     throw new Refusal(
-      ErrorReason.INVALID_OFFER,
+      isValidOffer ? ErrorReason.NOT_ON_STAGE : ErrorReason.INVALID_OFFER,
       `A ${grant} grant allows only ${allowedKinds.join(' and ')}.`
     );
   }

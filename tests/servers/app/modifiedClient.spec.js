@@ -54,7 +54,7 @@ test('Janus refuses a student who bypasses publishFeed', async ({ client }) => {
 
 test('a voice slot cannot send video', async ({ lead, client, student, janus }) => {
   await lead.setStage(student, 'voice');
-  expect((await client.getError('publish', VIDEO)).message).toBe('invalid-offer');
+  expect((await client.getError('publish', VIDEO)).message).toBe('not-on-stage');
   expect(await janus.listFeedIds()).toEqual([]);
 });
 
