@@ -7,6 +7,7 @@ import { IDLE_CAPTURE_STATUS } from './capture/captureStatus.js';
 import { INITIAL_CONTROLS, reduceControls } from './controls.js';
 import { pollViewerCount } from './viewerCount.js';
 
+const UNUSABLE_DEVICE_STATES = ['failed', 'interrupted'];
 const STOPPED_STATES = [ConnectionState.FAILED, ConnectionState.CLOSED];
 
 /** The argument of the capture's `configure`. */
@@ -20,12 +21,13 @@ function selectCaptureSettings({ connectionState, controls, isInBackground, syst
   };
 }
 
-/** A device that has failed is left out of the feed, so that viewers see no frozen picture. */
+/** An unusable device is left out of the feed, so that viewers see no frozen picture. */
 function selectUsableDevices({ captureStatus, systemAccess }) {
   if (!systemAccess) return null;
+  const isUsable = deviceState => !UNUSABLE_DEVICE_STATES.includes(deviceState);
   return {
-    hasCameraAccess: systemAccess.hasCameraAccess && captureStatus.camera !== 'failed',
-    hasMicrophoneAccess: systemAccess.hasMicrophoneAccess && captureStatus.microphone !== 'failed',
+    hasCameraAccess: systemAccess.hasCameraAccess && isUsable(captureStatus.camera),
+    hasMicrophoneAccess: systemAccess.hasMicrophoneAccess && isUsable(captureStatus.microphone),
   };
 }
 

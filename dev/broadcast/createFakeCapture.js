@@ -4,10 +4,10 @@ import { createStore } from 'zustand/vanilla';
 
 import { createFakeLiveMedia } from '../liveMedia/createFakeLiveMedia.js';
 
-function getStatus({ settings: { audio, video, facing }, failedPart }) {
+function getStatus({ settings: { audio, video, facing }, failedPart, failureState }) {
   if (failedPart === 'page') return { ...IDLE_CAPTURE_STATUS, hasPageFailed: true };
 
-  const getOpenState = part => (failedPart === part ? 'failed' : 'on');
+  const getOpenState = part => (failedPart === part ? failureState : 'on');
   const camera = video ? getOpenState('camera') : 'off';
   const microphone = audio ? getOpenState('microphone') : 'off';
   // expo-camera cannot tell whether a camera has a torch, so every rear camera is taken to have one.
@@ -17,7 +17,7 @@ function getStatus({ settings: { audio, video, facing }, failedPart }) {
 
 /**
  * A capture that sends nothing. FakeCapturePreview shows the settings in its `store`.
- * `reportFailure(part)` takes `camera`, `microphone` or `page`.
+ * `reportFailure(part, state)` takes `camera`, `microphone` or `page`, and `failed` or `interrupted`.
  */
 export function createFakeCapture() {
   const emitter = createNanoEvents();
@@ -30,6 +30,7 @@ export function createFakeCapture() {
     createLiveMedia: createFakeLiveMedia,
     onStatusChange: listener => emitter.on('status', listener),
     store,
-    reportFailure: failedPart => store.setState({ failedPart }),
+    reportFailure: (failedPart, failureState = 'failed') =>
+      store.setState({ failedPart, failureState }),
   };
 }

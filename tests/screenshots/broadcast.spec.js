@@ -86,14 +86,16 @@ for (const [name, permissions, text] of [
 test('failures', async ({ teacher, scanInBrowser, capture }) => {
   const { page, camera, context } = await scanInBrowser(teacher);
   await showTeacher({ page, camera });
-  for (const [part, text] of [
-    ['camera', 'The camera didn’t start'],
-    ['microphone', 'The microphone didn’t start'],
-    ['page', 'Couldn’t set up the broadcast'],
+  for (const [part, state, text] of [
+    ['camera', 'interrupted', 'The camera is paused'],
+    ['microphone', 'interrupted', 'The microphone is paused'],
+    ['camera', 'failed', 'The camera didn’t start'],
+    ['microphone', 'failed', 'The microphone didn’t start'],
+    ['page', 'failed', 'Couldn’t set up the broadcast'],
   ]) {
-    await page.evaluate(name => globalThis.reportCaptureFailure(name), part);
+    await page.evaluate(failure => globalThis.reportCaptureFailure(...failure), [part, state]);
     await expect(page.getByText(text).last()).toBeVisible();
-    await capture(page, `${part}-failed`);
+    await capture(page, `${part}-${state}`);
     await getButton(page, 'Try again').tap();
   }
 

@@ -25,9 +25,18 @@ export default function BroadcastStudio({ summary, capture, leadName, onGoLive }
   const isLive = useClassroom(selectIsLive);
   const hasPicture = useClassroom(state => selectCaptureState(state) === null);
   const [openDialog, setOpenDialog] = useState(null);
+  // A takeover is confirmed for one teacher, so its dialog closes if the lead changes.
+  const [replacedName, setReplacedName] = useState(null);
   const closeDialog = () => setOpenDialog(null);
   const askToEnd = () => setOpenDialog('end');
   useAndroidBack(isLive ? askToEnd : session.leave);
+
+  if (openDialog === 'takeOver' && replacedName !== leadName) closeDialog();
+
+  function askToTakeOver() {
+    setReplacedName(leadName);
+    setOpenDialog('takeOver');
+  }
 
   function takeOver() {
     closeDialog();
@@ -51,7 +60,7 @@ export default function BroadcastStudio({ summary, capture, leadName, onGoLive }
                   roomId={summary.roomId}
                   leadName={leadName}
                   onGoLive={() => onGoLive()}
-                  onTakeOver={() => setOpenDialog('takeOver')}
+                  onTakeOver={askToTakeOver}
                 />
               )}
             </ControlPanel>
@@ -74,7 +83,7 @@ export default function BroadcastStudio({ summary, capture, leadName, onGoLive }
         isVisible={openDialog === 'takeOver'}
         icon="repeat"
         title="Take over the broadcast?"
-        message={`${leadName}’s stream stops, and everyone who is watching sees and hears you.`}
+        message={`${replacedName}’s stream stops, and everyone who is watching sees and hears you.`}
         confirmLabel="Take over"
         onConfirm={takeOver}
         onCancel={closeDialog}

@@ -23,6 +23,11 @@ const PROBLEMS = {
     title: 'Couldn’t set up the broadcast',
     message: 'Your school’s Chalkbell website didn’t load. Check your Wi-Fi. We’ll keep trying.',
   },
+  cameraInterrupted: {
+    icon: 'pause',
+    title: 'The camera is paused',
+    message: 'A call or another app is using it. Viewers get no picture until it’s free again.',
+  },
   cameraFailed: {
     icon: 'camera-off',
     title: 'The camera didn’t start',
@@ -37,6 +42,7 @@ export function selectCaptureState({ systemAccess, captureStatus }) {
   if (captureStatus.hasPageFailed) return 'pageFailed';
   if (!systemAccess.hasCameraAccess) return 'noCameraAccess';
   if (captureStatus.camera === 'failed') return 'cameraFailed';
+  if (captureStatus.camera === 'interrupted') return 'cameraInterrupted';
   return captureStatus.camera === 'on' ? null : 'starting';
 }
 

@@ -2,6 +2,7 @@ import {
   createBroadcastSession,
   selectCloseReason,
 } from '@chalkbell/client/broadcast/createBroadcastSession';
+import { watchLeadName } from '@chalkbell/client/broadcast/watchLeadName';
 import { ConnectionState } from '@chalkbell/client/classroom/connection/connectionMachine';
 import { watchStore } from '@chalkbell/client/classroom/watchStore';
 import { ErrorReason } from '@chalkbell/functions/shared/errorReasons';
@@ -34,6 +35,7 @@ export function useBroadcastVisit(summary) {
     createBroadcastSession({ backend, capture, roomId: summary.roomId, sessionId: randomUUID() })
   );
   useDeviceState(session);
+  useEffect(() => watchLeadName(backend, summary.roomId, setLeadName), [backend, summary.roomId]);
 
   function returnToScan(notice) {
     if (REVOCATION_REASONS.includes(notice?.reason)) signOut();

@@ -163,7 +163,7 @@ describe('a second teacher', () => {
     const broadcaster = await startBroadcast(nadia, classroom);
     await scanAs(await school.addTeacher(), classroom);
     await screen.findByText('Ms. Nadia is live now');
-    return { classroom, broadcaster };
+    return { school, classroom, broadcaster };
   }
 
   test('can watch instead', async () => {
@@ -183,11 +183,25 @@ describe('a second teacher', () => {
     await waitFor(() => expect(broadcaster.store.getState().isTakenOver).toBe(true));
   });
 
-  test('who was overtaken during the preview gets the same choice', async () => {
+  test('gets that choice when someone goes live during the preview', async () => {
     const { school, classroom } = await enterPreview();
     await startBroadcast(await school.addTeacher({ displayName: 'Mr. Anton' }), classroom);
-    await pressButton('Go live');
     expect(await screen.findByText('Mr. Anton is live now')).toBeOnTheScreen();
+  });
+
+  test('is offered "Go live" once the other broadcast ends', async () => {
+    const { broadcaster } = await enterAsSecondTeacher();
+    await broadcaster.leave();
+    expect(await findButton('Go live', { disabled: false })).toBeOnTheScreen();
+  });
+
+  test('has to confirm again when a third teacher takes over meanwhile', async () => {
+    const { school, classroom } = await enterAsSecondTeacher();
+    await pressButton('Take over');
+    await findHeading('Take over the broadcast?');
+    await startBroadcast(await school.addTeacher({ displayName: 'Mr. Anton' }), classroom);
+    await screen.findByText('Mr. Anton is live now');
+    expect(screen.queryByRole('heading', { name: 'Take over the broadcast?' })).toBeNull();
   });
 });
 

@@ -142,6 +142,16 @@ test.each([
   expect(await findButton(label, { disabled: !hasTorch })).toBeOnTheScreen();
 });
 
+test.each([
+  ['camera', 'The camera is paused'],
+  ['microphone', 'The microphone is paused'],
+])('an interrupted %s is explained', async (device, text) => {
+  await enterWebViewPreview();
+  const page = await loadPage();
+  await page.report('reportStatus', { ...CAMERA_ON, [device]: 'interrupted' });
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
 test('when its process dies, a new WebView resumes the broadcast with the same settings', async () => {
   await enterWebViewPreview();
   const firstPage = await loadPage();

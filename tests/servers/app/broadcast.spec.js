@@ -1,71 +1,15 @@
-import path from 'node:path';
-
-import { CAPTURE_PAGE_PATH, RECEIVER_NAME } from '@chalkbell/client/broadcast/capture/capturePage';
-import { createViewerPath } from '@chalkbell/client/broadcast/viewer/viewerPath';
 import { expect } from '@playwright/test';
 
-import {
-  BROADCAST_FIXTURES,
-  expectPlayback,
-  expectViewerMessage,
-} from '../../e2e/support/broadcast.js';
+import { expectPlayback, expectViewerMessage } from '../../e2e/support/broadcast.js';
 import { getButton } from '../../e2e/support/locators.js';
-import { submitSignIn, WEBSITE_FIXTURES } from '../../e2e/support/website.js';
 import { openPreview, startBroadcast } from '../../support/broadcasts.js';
-import { hostCapturePage, serveCapturePage } from '../support/capturePage.js';
 import {
   expectDecodedFrames,
   getCapture,
   getOpenConnectionCount,
 } from '../support/mediaStatistics.js';
-import {
-  createGrainPixels,
-  measureAudioLevel,
-  measureGrain,
-  SOURCE_GRAIN,
-} from '../support/receivedMedia.js';
-import { installWebRtcProbe } from '../support/webRtcProbe.js';
-import { test as appTest } from './fixtures.js';
-
-const test = appTest.extend({
-  ...WEBSITE_FIXTURES,
-  ...BROADCAST_FIXTURES,
-
-  captureOrigin: [
-    async ({ workerDirectory }, provide) => {
-      const server = await serveCapturePage(path.join(workerDirectory, 'capture'));
-      await provide(server.origin);
-      server.close();
-    },
-    { scope: 'worker' },
-  ],
-
-  /** A device that hosts the production capture page, with grain on its camera and a voice. */
-  openCaptureDevice: ({ janus: _janus, openDevice, captureOrigin, speechArgument }, provide) =>
-    provide(async options => {
-      const device = await openDevice({ url: 'about:blank', chromiumArguments: [speechArgument] });
-      await device.camera.showPicture(createGrainPixels());
-      return { ...device, capture: await hostCapturePage(device.page, captureOrigin, options) };
-    }),
-
-  /** The website's viewer, with `window.probe`. */
-  async viewer({ janus: _janus, openWebsite, classroom, student }, provide) {
-    const { page } = await openWebsite({ path: 'about:blank' });
-    await page.addInitScript(installWebRtcProbe);
-    await page.goto(createViewerPath(classroom.roomId));
-    await submitSignIn(page, student);
-    await provide(page);
-  },
-
-  /** The teacher's session and capture page, once the viewer plays the broadcast. */
-  async broadcaster({ openCaptureDevice, teacher, classroom, viewer }, provide) {
-    const { page, capture } = await openCaptureDevice();
-    const session = await startBroadcast(teacher, classroom, { capture });
-    await expectPlayback(viewer);
-    await provide({ ...session, page });
-    await session.leave();
-  },
-});
+import { measureAudioLevel, measureGrain, SOURCE_GRAIN } from '../support/receivedMedia.js';
+import { test } from './broadcastFixtures.js';
 
 test('volume 100, 50 and 0 scale the audio that the viewer receives', async ({
   broadcaster,
@@ -200,75 +144,37 @@ test("a takeover from the browser preview cuts the former broadcaster's feed", a
   await expectPlayback(viewer);
 });
 
+test('a camera that the system mutes leaves the voice until it is unmuted', async ({
+  broadcaster,
+  viewer,
+}) => {
+  const setCameraMuted = isMuted =>
+    broadcaster.page.evaluate(value => {
+      const { track } = window.probe.captures.findLast(entry => entry.track.kind === 'video');
+      Object.defineProperty(track, 'muted', { value, configurable: true });
+      track.dispatchEvent(new Event(value ? 'mute' : 'unmute'));
+    }, isMuted);
+
+  await setCameraMuted(true);
+  await expectViewerMessage(viewer, 'Sound only');
+  await setCameraMuted(false);
+  await expectPlayback(viewer);
+});
+
+test('without WebGL, the voice is still broadcast', async ({
+  openCaptureDevice,
+  teacher,
+  classroom,
+  viewer,
+}) => {
+  const { capture } = await openCaptureDevice({ chromiumArguments: ['--disable-3d-apis'] });
+  const session = await startBroadcast(teacher, classroom, { capture });
+  await expectViewerMessage(viewer, 'Sound only');
+  expect(session.store.getState().captureStatus.camera).toBe('failed');
+});
+
 test('End destroys the media room', async ({ broadcaster, viewer, janus }) => {
   await broadcaster.leave();
   await expect.poll(() => janus.listRoomIds()).toEqual([]);
   await expectViewerMessage(viewer, 'The broadcast has ended');
-});
-
-test.describe('the capture page', () => {
-  const COMMAND = JSON.stringify({
-    method: 'configure',
-    parameters: [{ audio: true, video: true, facing: 'front', volume: 100 }],
-  });
-  const hasReceiver = frame => frame.evaluate(name => name in window, RECEIVER_NAME);
-
-  test('does nothing outside the app', async ({ openDevice, captureOrigin }) => {
-    const { page } = await openDevice({ url: captureOrigin + CAPTURE_PAGE_PATH });
-    await expect(page.getByText('There’s nothing to do here.')).toBeVisible();
-    expect(await hasReceiver(page)).toBe(false);
-  });
-
-  test('does nothing inside a frame, even in a WebView', async ({
-    openCaptureDevice,
-    captureOrigin,
-  }) => {
-    const { page } = await openCaptureDevice();
-    // The server's directory listing, which has no content security policy.
-    await page.goto(captureOrigin);
-    await page.setContent(`<iframe src="${captureOrigin}${CAPTURE_PAGE_PATH}"></iframe>`);
-    const [, frame] = page.frames();
-    await expect(frame.getByText('There’s nothing to do here.')).toBeVisible();
-    expect(await hasReceiver(frame)).toBe(false);
-  });
-
-  test('takes no command from a window message or its URL', async ({
-    openCaptureDevice,
-    captureOrigin,
-  }) => {
-    const { page } = await openCaptureDevice();
-    const encodedCommand = encodeURIComponent(COMMAND);
-    await page.goto(`${captureOrigin}${CAPTURE_PAGE_PATH}?${encodedCommand}#${encodedCommand}`);
-    await page.evaluate(
-      command =>
-        new Promise(resolve => {
-          window.addEventListener('message', resolve);
-          window.postMessage(command, '*');
-        }),
-      COMMAND
-    );
-
-    // A camera that had been requested earlier would be open by the time that this one is.
-    await page.evaluate(() => navigator.mediaDevices.getUserMedia({ audio: true, video: true }));
-    expect(await getCapture(page)).toEqual({ audio: false, video: null });
-  });
-
-  test('stores nothing and requests only its own script while live', async ({
-    broadcaster: { page },
-    captureOrigin,
-  }) => {
-    const traces = await page.evaluate(async () => ({
-      storedKeys: [...Object.keys(localStorage), ...Object.keys(sessionStorage)],
-      databases: await indexedDB.databases(),
-      scriptUrls: performance
-        .getEntriesByType('resource')
-        .map(entry => entry.name)
-        .filter(url => !url.endsWith('/favicon.ico')),
-    }));
-    expect(traces).toEqual({
-      storedKeys: [],
-      databases: [],
-      scriptUrls: [expect.stringMatching(new RegExp(`^${captureOrigin}/assets/[\\w-]+\\.js$`))],
-    });
-  });
 });

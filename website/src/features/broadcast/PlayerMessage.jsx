@@ -6,7 +6,7 @@ import {
   Mic,
   Pause,
   RotateCw,
-  SignalLow,
+  Signal,
   Users,
   WifiOff,
 } from 'lucide-react';
@@ -35,7 +35,7 @@ const MESSAGE_BY_STATUS = {
     text: 'The teacher’s camera is off.',
   },
   videoPaused: {
-    icon: SignalLow,
+    icon: Signal,
     tone: 'warning',
     title: 'Video paused: weak connection',
     text: 'The sound continues.',

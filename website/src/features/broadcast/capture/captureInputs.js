@@ -1,7 +1,7 @@
 import { logError } from '@chalkbell/client/logger';
 import { createCaptureDevice } from '@chalkbell/client/media/capture';
 
-/** One device, with a `state` of `off`, `starting`, `on` or `failed`. */
+/** One device, with a `state` of `off`, `starting`, `on`, `interrupted` or `failed`. */
 function createInput({ kind, devices, pipeline, onChange }) {
   let state = 'off';
   let facing = null;
@@ -25,9 +25,14 @@ function createInput({ kind, devices, pipeline, onChange }) {
     onSourceChange(stream) {
       pipeline.setSource(stream);
       if (!stream) return;
+      const track = getTrack();
+      // WebKit mutes a track during a phone call or in Split View, and unmutes it afterwards.
+      const followMute = () => track === getTrack() && setState(track.muted ? 'interrupted' : 'on');
+      track.onmute = followMute;
+      track.onunmute = followMute;
       // Fired when another app or the system takes the device, never for track.stop().
-      getTrack().onended = () => fail(new Error(`The ${kind} track ended.`));
-      setState('on');
+      track.onended = () => fail(new Error(`The ${kind} track ended.`));
+      followMute();
     },
   });
 

@@ -4,6 +4,15 @@ import { createFrameRenderer } from './frameRenderer.js';
 
 const FILL_STYLE = { position: 'absolute', inset: 0, width: '100%', height: '100%' };
 
+function tryCreateRenderer(canvas) {
+  try {
+    return createFrameRenderer(canvas);
+  } catch (error) {
+    logError('Creating the frame renderer failed', error);
+    return null;
+  }
+}
+
 /**
  * Camera → WebGL filter → canvas. The canvas is both the preview and the source of `stream`, which
  * outlasts a camera switch. `onContextLost()` means that the system took the GPU away.
@@ -17,7 +26,7 @@ export function createVideoPipeline({ container, onContextLost }) {
   container.append(video, canvas);
   canvas.addEventListener('webglcontextlost', onContextLost);
 
-  const renderer = createFrameRenderer(canvas);
+  const renderer = tryCreateRenderer(canvas);
   let appearance = { isBeautyOn: false, isMirrored: false };
   let frameCallbackId = 0;
 
@@ -34,6 +43,8 @@ export function createVideoPipeline({ container, onContextLost }) {
     video.srcObject = cameraStream;
     canvas.style.visibility = 'hidden';
     if (!cameraStream) return;
+    // This fails the camera only, so that the voice can still be broadcast.
+    if (!renderer) throw new Error('There is no frame renderer to draw the camera.');
     // play() rejects with AbortError when the next source replaces this one.
     video.play().catch(error => error.name !== 'AbortError' && logError('Camera playback', error));
     frameCallbackId = video.requestVideoFrameCallback(drawFrame);
