@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -45,14 +45,19 @@ export async function enterClassroom(account, classroom, roleName = /Lead teache
 export async function enterAsStudent() {
   const people = await createClass();
   const lead = await people.join(people.nadia);
-  return { ...people, lead, ...(await enterClassroom(people.amara, people.classroom)) };
+  const app = await enterClassroom(people.amara, people.classroom);
+  await screen.findByTestId(`video-frame-${people.nadia.id}`);
+  return { ...people, lead, ...app };
 }
 
 /** The app is Ms. Nadia's, and `student` is Amara's session. */
 export async function enterAsLead(studentOptions) {
   const people = await createClass();
   const student = await people.join(people.amara, studentOptions);
-  return { ...people, student, ...(await enterClassroom(people.nadia, people.classroom)) };
+  const app = await enterClassroom(people.nadia, people.classroom);
+  // A test that makes calls fail must not break the media link while it is still opening.
+  await waitFor(() => expect(student.getState().feeds).toHaveLength(1));
+  return { ...people, student, ...app };
 }
 
 /** Sends a gesture that begins, activates and ends with the `event` fields. */
