@@ -1,7 +1,8 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
 const STEP_COUNT = 10;
-// A finger that rests this long before it lifts has no velocity, so the list does not fling.
+// A finger that rests this long before it lifts has no velocity, so nothing flings. Chromium uses
+// a tap during a fling to stop it, and sends no click.
 const REST_DURATION_MS = 200;
 
 function interpolatePoint({ from, to }, progress) {
@@ -57,7 +58,9 @@ export function swipeRight(locator) {
 
 /** `fromX` and `toX` are fractions of the element's width. */
 export function dragHorizontally(locator, fromX, toX) {
-  return moveFingers(locator, [createHorizontalPath(fromX, toX)]);
+  return moveFingers(locator, [createHorizontalPath(fromX, toX)], {
+    restDurationMs: REST_DURATION_MS,
+  });
 }
 
 export function dragDown(locator) {
